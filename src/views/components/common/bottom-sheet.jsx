@@ -1,0 +1,39 @@
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { BORDER_WIDTH, SPACING } from '#styles/spacing.js'
+import { useTheme } from '#styles/theme-context.js'
+import { Overlay } from '#views/components/common/overlay.jsx'
+import { TextButton } from '#views/components/common/text-button.jsx'
+import { Text } from '#views/components/common/text.jsx'
+import { useAnnouncement } from '#views/hooks/use-announcement.js'
+
+// Shown while mounted. As tall as its content, which scrolls once the screen is full.
+export function BottomSheet ({ title, closeLabel = 'Done', onClose, children }) {
+  const theme = useTheme()
+  const insets = useSafeAreaInsets()
+  useAnnouncement(title)
+  return (
+    <Overlay onEscape={onClose} onBackdropPress={onClose}>
+      <View style={[styles.area, { paddingTop: insets.top + SPACING.lg, paddingLeft: insets.left, paddingRight: insets.right }]}>
+        <View role='dialog' accessibilityLabel={title} style={[styles.panel, { backgroundColor: theme.surface, borderColor: theme.border }]}>
+          <View style={styles.header}>
+            <Text variant='label' color='textSecondary' accessibilityRole='header' style={styles.title}>{title}</Text>
+            <TextButton label={closeLabel} variant='bodyBold' onPress={onClose} />
+          </View>
+          <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps='handled' contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.base }]}>
+            {children}
+          </ScrollView>
+        </View>
+      </View>
+    </Overlay>
+  )
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  panel: { width: '100%', maxWidth: 560, maxHeight: '100%', borderTopWidth: BORDER_WIDTH },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.base, paddingHorizontal: SPACING.base, paddingTop: SPACING.xs },
+  title: { flex: 1 },
+  content: { paddingHorizontal: SPACING.base }
+})

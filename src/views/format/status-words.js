@@ -1,0 +1,42 @@
+// The word for each state, with the role token that colours it.
+
+export const SYNC_BADGES = {
+  good: { label: 'Good', color: 'success' },
+  fair: { label: 'Fair', color: 'warning' },
+  poor: { label: 'Poor', color: 'error' },
+  noData: { label: 'No data', color: 'textSecondary' }
+}
+
+export const THERMAL_WORDS = {
+  nominal: { label: 'Normal', color: 'textSecondary' },
+  fair: { label: 'Warm', color: 'textSecondary' },
+  serious: { label: 'Hot', color: 'warning' },
+  critical: { label: 'Too hot', color: 'error' }
+}
+
+export const GENLOCK_WORDS = {
+  unsupported: { label: 'Unsupported', color: 'textSecondary', description: 'This phone can’t use a sync accessory. It aligns its shutter in software.' },
+  notConnected: { label: 'Not connected', color: 'textSecondary', description: 'Plug in a wired sync accessory to use genlock. Until then, shutters align in software.' },
+  ready: { label: 'Connected', color: 'text', description: 'The camera locks to the accessory when a viewfinder is open, between takes.' },
+  calibrating: { label: 'Calibrating', color: 'warning', description: 'The camera is locking to the signal. Wait for Locked before you record.' },
+  locked: { label: 'Locked', color: 'success', description: 'The accessory times each frame, in place of software alignment.' },
+  signalLost: { label: 'Signal lost', color: 'error', description: 'The accessory has no signal. Check its cable and the sync generator.' },
+  signalMismatch: { label: 'Wrong frame rate', color: 'error', description: 'The signal doesn’t match the camera’s frame rate. Set both to the same rate, then plug the accessory in again.' }
+}
+
+export const STOP_REASON_TEXTS = {
+  operator: 'Stopped by the operator.',
+  localStop: 'Stopped on the phone itself while the leader was out of reach.',
+  rigClosed: 'Stopped because the rig was closed.',
+  removed: 'Stopped because the phone was removed from the rig.',
+  thermal: 'Stopped because the phone was too hot.',
+  storage: 'Stopped because storage was almost full.',
+  writerError: 'Stopped because the video could not be written.',
+  background: 'Stopped because Phaseline left the screen.',
+  call: 'Stopped by a call.',
+  otherApp: 'Stopped because another app took the camera.',
+  systemPressure: 'Stopped because iOS shut the camera down under load.',
+  cameraError: 'Stopped by a camera error.',
+  startFailed: 'The recording could not start.',
+  crash: 'Phaseline quit during the take.'
+}

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native'
+import { StyleSheet, View } from 'react-native'
+
+import { SPACING } from '#styles/spacing.js'
+import { TextButton } from '#views/components/common/text-button.jsx'
+import { Text } from '#views/components/common/text.jsx'
+
+export function PageTitle ({ title, subtitle, isCompact = false }) {
+  return (
+    <View style={[styles.titleBlock, !isCompact && styles.topOfPage]}>
+      <Text variant='display' accessibilityRole='header' style={styles.title}>{title}</Text>
+      {Boolean(subtitle) && <Text variant='detail' color='textSecondary'>{subtitle}</Text>}
+    </View>
+  )
+}
+
+// Without `onBack`, the button pops the stack.
+export function BackHeader ({ label, onBack, action }) {
+  const navigation = useNavigation()
+  return (
+    <View style={styles.header}>
+      <TextButton icon='chevronLeft' label={label} accessibilityLabel={`Back to ${label}`} onPress={onBack ?? (() => navigation.goBack())} style={styles.backButton} />
+      {action}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  titleBlock: { gap: SPACING.xs },
+  topOfPage: { paddingTop: SPACING.lg },
+  title: { textTransform: 'uppercase' },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.lg, paddingHorizontal: SPACING.base, paddingVertical: SPACING.xs },
+  backButton: { flexShrink: 1 }
+})

@@ -1,0 +1,39 @@
+// The layout of every page under the tab bar, which covers the bottom inset itself.
+
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { BORDER_WIDTH, SPACING } from '#styles/spacing.js'
+import { useTheme } from '#styles/theme-context.js'
+import { BackHeader, PageTitle } from '#views/layouts/page-header.jsx'
+
+// The background and the safe area alone, for a page that scrolls its own list.
+export function PageFrame ({ children }) {
+  const theme = useTheme()
+  const insets = useSafeAreaInsets()
+  return <View style={[styles.fill, { paddingTop: insets.top, backgroundColor: theme.surface }]}>{children}</View>
+}
+
+// `backLabel` adds a pinned header with `headerAction` at its right. `title` scrolls with the content.
+// `footer` is pinned above the tab bar, or above the keyboard.
+export function Page ({ title, subtitle, backLabel, onBack, headerAction, footer, scrollRef, children }) {
+  const theme = useTheme()
+  return (
+    <PageFrame>
+      {Boolean(backLabel) && <BackHeader label={backLabel} onBack={onBack} action={headerAction} />}
+      <KeyboardAvoidingView behavior='padding' style={styles.fill}>
+        <ScrollView ref={scrollRef} keyboardShouldPersistTaps='handled' keyboardDismissMode='interactive' contentContainerStyle={styles.content}>
+          {Boolean(title) && <PageTitle title={title} subtitle={subtitle} isCompact={Boolean(backLabel)} />}
+          {children}
+        </ScrollView>
+        {Boolean(footer) && <View style={[styles.footer, { borderColor: theme.border }]}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </PageFrame>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: SPACING.base, paddingHorizontal: SPACING.base, paddingBottom: SPACING.lg },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.base, paddingVertical: SPACING.sm, borderTopWidth: BORDER_WIDTH }
+})

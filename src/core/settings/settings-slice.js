@@ -1,0 +1,14 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+import { DEFAULT_SETTINGS } from './settings-schema.js'
+
+const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: { isLoaded: false, deviceId: null, displayName: '', ...DEFAULT_SETTINGS, saveErrorMessage: null },
+  reducers: {
+    settingsChanged: (state, { payload }) => ({ ...state, ...payload })
+  }
+})
+
+export const { settingsChanged } = settingsSlice.actions
+export const settingsReducer = settingsSlice.reducer

@@ -1,0 +1,16 @@
+// Reads the clips from disk, in Node. Each angle is read once.
+
+import { readFileSync } from 'node:fs'
+import { join } from 'node:path'
+
+import { CLIP_ANGLE_COUNT, loadClip } from '#dev/simulator/clip-loader.js'
+
+const CLIPS_DIRECTORY = join(import.meta.dirname, '../clips/data')
+const clipPromises = []
+
+// Phones take the angles in turn.
+export function readClip (phoneIndex = 0) {
+  const angleIndex = phoneIndex % CLIP_ANGLE_COUNT
+  clipPromises[angleIndex] ??= loadClip(async (path) => readFileSync(join(CLIPS_DIRECTORY, `angle-${angleIndex}`, path)))
+  return clipPromises[angleIndex]
+}

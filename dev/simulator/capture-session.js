@@ -1,0 +1,90 @@
+// The state that the camera, the recorder and genlock share: the configuration, interruptions and the frame stream.
+// Frames flow while the session is configured and not interrupted.
+
+import { createEmitter } from '#core/common/emitter.js'
+import { NS_PER_S } from '#core/common/units.js'
+import { createSensor } from './sensor.js'
+
+export function createCaptureSession ({ scheduler, hostClock, appProcess, controls, sensorSeed, onTrueExposureStart }) {
+  const sensor = createSensor({ scheduler, seed: sensorSeed, onFrame: deliverFrame })
+  const frameEmitter = createEmitter()
+  const stopEmitter = createEmitter()
+  const interruptionEvent = appProcess.createEvent()
+  const faults = { droppedFrameCount: 0, droppedDepthFrameCount: 0 }
+  let configuration = null
+  let interruptionReason = null
+  let sensorFrameIndex = 0
+
+  const isRunning = () => configuration !== null && interruptionReason === null
+
+  function consumeFault (name) {
+    if (faults[name] === 0) return false
+    faults[name]--
+    return true
+  }
+
+  function deliverFrame ({ startNs, timestampNs }) {
+    sensorFrameIndex++
+    const hostTimeNs = hostClock.toHostTimeNs(timestampNs)
+    onTrueExposureStart({ trueTimeNs: startNs, hostTimeNs })
+    if (consumeFault('droppedFrameCount')) return
+    const { iso, shutterS } = controls.getExposure()
+    const hasDepth = configuration.depthOn && !consumeFault('droppedDepthFrameCount')
+    frameEmitter.emit({ sensorFrameIndex, hostTimeNs, iso, exposureDurNs: Math.round(shutterS * NS_PER_S), hasDepth })
+  }
+
+  function start (newConfiguration) {
+    configuration = newConfiguration
+    controls.resetToAuto(configuration.fps)
+    sensor.setCustomShutter(null)
+    if (isRunning()) sensor.start(configuration.fps)
+  }
+
+  // `reason` becomes the `endReason` of a running take.
+  function stop (reason = 'error') {
+    configuration = null
+    sensor.stop()
+    stopEmitter.emit(reason)
+  }
+
+  function interrupt (reason) {
+    if (configuration === null || interruptionReason === reason) return
+    if (reason === 'error') {
+      stop(reason)
+    } else {
+      interruptionReason = reason
+      sensor.stop()
+      stopEmitter.emit(reason)
+    }
+    interruptionEvent.emit({ isInterrupted: true, reason })
+  }
+
+  function resume () {
+    if (interruptionReason === null) return
+    interruptionReason = null
+    if (isRunning()) sensor.start(configuration.fps)
+    interruptionEvent.emit({ isInterrupted: false, reason: null })
+  }
+
+  appProcess.onQuit(() => {
+    configuration = null
+    sensor.stop()
+  })
+
+  return {
+    sensor,
+    start,
+    stop,
+    interrupt,
+    resume,
+    isRunning,
+    getConfiguration: () => configuration,
+    getInterruptionReason: () => interruptionReason,
+    getSensorFrameIndex: () => sensorFrameIndex,
+    dropFrames (count) { faults.droppedFrameCount += count },
+    dropDepthFrames (count) { faults.droppedDepthFrameCount += count },
+    onFrame: frameEmitter.subscribe,
+    onStop: stopEmitter.subscribe,
+    onInterruption: interruptionEvent.subscribe
+  }
+}

@@ -1,0 +1,64 @@
+// Simulated phones that run the real store on one in-memory network, in virtual time.
+// Time passes only inside `advanceTime`, `waitUntil` and `runUntilSettled`.
+
+import { memfs } from 'memfs'
+
+import { createNodeFileSystem } from '#cli/node-file-system.js'
+import { launchApp } from '#core/app/app-actions.js'
+import { createStore } from '#core/store.js'
+import { readClip } from '#dev/simulate/read-clip.js'
+import { PHONE_MODELS } from '#dev/simulator/phone-models.js'
+import { createRandom } from '#dev/simulator/random.js'
+import { createSimulatedPhone } from '#dev/simulator/simulated-phone.js'
+import { createVirtualScheduler } from '#dev/simulator/virtual-scheduler.js'
+import { createInMemoryNetwork } from '#test/fakes/in-memory-network.js'
+import { createRawPeer } from '#test/fakes/raw-peer.js'
+
+const GRANTED_PERMISSIONS = { camera: 'granted', microphone: 'granted', localNetwork: 'granted' }
+
+// `networkProfile` is a value of NETWORK_PROFILES. With node:fs as `fs`, pass a temporary `rootDirectory`.
+export function createTestWorld ({ seed = 1, networkProfile, fs = memfs().fs, rootDirectory = '/phones' } = {}) {
+  const random = createRandom(seed)
+  const scheduler = createVirtualScheduler()
+  const network = createInMemoryNetwork({ scheduler, seed: random.getUint32(), profile: networkProfile })
+  const phones = []
+  let nextPhoneIndex = 0
+
+  // A phone on which no app runs yet. `phoneOptions` go to createSimulatedPhone.
+  async function createPhone ({ model = PHONE_MODELS.iphone17Pro, permissions, ...phoneOptions } = {}) {
+    const phoneIndex = nextPhoneIndex++
+    const documentsDirectory = `${rootDirectory}/phone-${phoneIndex + 1}`
+    fs.mkdirSync(documentsDirectory, { recursive: true })
+    const fileSystem = createNodeFileSystem({ fs, documentsDirectory })
+    const phone = createSimulatedPhone({ scheduler, network, model, fileSystem, seed: random.getUint32(), clip: await readClip(phoneIndex), ...phoneOptions })
+    for (const [name, status] of Object.entries({ ...GRANTED_PERMISSIONS, ...permissions })) phone.setPermission(name, status)
+    phones.push(phone)
+    return Object.assign(phone, { documentsDirectory })
+  }
+
+  // A phone with the app launched. `platformOverrides(platform)` returns the parts of the platform to replace.
+  async function addPhone ({ platformOverrides, ...options } = {}) {
+    const phone = await createPhone(options)
+    phone.relaunch = async () => {
+      const platform = phone.launch()
+      phone.platform = { ...platform, ...platformOverrides?.(platform) }
+      phone.store = createStore(phone.platform)
+      await scheduler.runUntilSettled(phone.store.dispatch(launchApp()))
+    }
+    await phone.relaunch()
+    return phone
+  }
+
+  return {
+    scheduler,
+    network,
+    fs,
+    createPhone,
+    addPhone,
+    addRawPeer: () => createRawPeer(network),
+    advanceTime: scheduler.advanceTime,
+    waitUntil: scheduler.waitUntil,
+    runUntilSettled: scheduler.runUntilSettled,
+    dispose: () => phones.forEach((phone) => phone.forceQuit())
+  }
+}

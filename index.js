@@ -9,6 +9,7 @@ import { AppRegistry, AppState } from 'react-native'
 import deviceInfo from 'react-native-device-info'
 import { NitroModules } from 'react-native-nitro-modules'
 import * as reactNativePermissions from 'react-native-permissions'
+import { initialWindowMetrics } from 'react-native-safe-area-context'
 import share from 'react-native-share'
 import tcpSocket from 'react-native-tcp-socket'
 import Video from 'react-native-video'
@@ -40,6 +41,6 @@ const platform = createIosPlatform({
 const store = createStore(platform)
 store.dispatch(launchApp())
 
-const Root = () => createElement(App, { store, platform })
+const Root = () => createElement(App, { store, platform, initialMetrics: initialWindowMetrics })
 
 AppRegistry.registerComponent(appConfig.name, () => Root)

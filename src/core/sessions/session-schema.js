@@ -1,10 +1,13 @@
 // The schema of session.json. docs/package-format.md describes each field.
+// Every later release must open what this one stores: add only optional fields and new picklist values.
 
 import * as v from 'valibot'
 
 import { THERMAL_STATES, countSchema, idSchema, messageSchema, nameSchema, numberSchema, utcTimeSchema } from '#core/common/common-schemas.js'
 
 export const FORMAT_VERSION = 1
+// The states in which a take's files agree with each other.
+export const FINISHED_STATES = ['complete', 'recovered']
 
 const measurementSchema = v.nullable(numberSchema)
 const shortTextSchema = v.pipe(v.string(), v.maxLength(200))
@@ -106,6 +109,17 @@ const sessionDeviceSchema = v.object({
   stopReason: v.nullable(stopReasonSchema)
 })
 
+// What recovery kept and removed. `salvagedFrameCount` of `frameCount` came from the unfinished fragment.
+const recoverySchema = v.object({
+  recoveredAtUtc: utcTimeSchema,
+  frameCount: countSchema,
+  salvagedFrameCount: countSchema,
+  rebuiltLineCount: countSchema,
+  removedLineCount: countSchema,
+  removedImageCount: countSchema,
+  removedMovieBytes: countSchema
+})
+
 export const sessionSchema = v.object({
   formatVersion: v.literal(FORMAT_VERSION),
   id: idSchema,
@@ -130,5 +144,5 @@ export const sessionSchema = v.object({
   syncReport: v.array(syncReportEntrySchema),
   stopReason: v.nullable(stopReasonSchema),
   failureReason: v.nullable(v.string()),
-  recovery: v.nullable(v.looseObject({}))
+  recovery: v.nullable(recoverySchema)
 })

@@ -1,0 +1,51 @@
+// What a recovery changes in session.json. Entries of other devices stay as they are.
+
+import { v5 as createNameBasedUuid } from 'uuid'
+
+import { encodeLatin1 } from '#core/movie/bytes.js'
+import { TRACK_CODECS, getTrackFile } from '#core/sessions/package-layout.js'
+
+const EMPTY_SYNC_REPORT_ENTRY = {
+  badge: 'noData', clockOffsetUs: null, offsetBoundUs: null, jitterUs: null, phaseErrorUs: null, lateCommands: [], syncMethods: []
+}
+
+function addStopReason (session) {
+  const stopReason = session.stopReason ?? 'crash'
+  const devices = session.devices.map((device) => device.id === session.deviceId ? { ...device, stopReason: device.stopReason ?? stopReason } : device)
+  return { ...session, stopReason, devices }
+}
+
+// A track is listed when it has frames. One that the session lacks gets an id that every attempt repeats.
+function updateTracks ({ id: sessionId, deviceId, tracks }, trackCounts) {
+  const isListed = (kind) => tracks.some((track) => track.deviceId === deviceId && track.kind === kind)
+  const createTrack = (kind) => {
+    const file = getTrackFile(deviceId, kind)
+    return { id: createNameBasedUuid(encodeLatin1(file), sessionId), sessionId, deviceId, kind, file, frameCount: 0, codec: TRACK_CODECS[kind] }
+  }
+  return [...tracks, ...Object.keys(TRACK_CODECS).filter((kind) => !isListed(kind)).map(createTrack)]
+    .map((track) => track.deviceId === deviceId ? { ...track, frameCount: trackCounts[track.kind] } : track)
+    .filter((track) => track.deviceId !== deviceId || track.frameCount > 0)
+}
+
+function updateSyncReport ({ deviceId, syncReport }, frameFigures) {
+  const entries = syncReport.some((entry) => entry.deviceId === deviceId) ? syncReport : [{ deviceId, ...EMPTY_SYNC_REPORT_ENTRY }, ...syncReport]
+  return entries.map((entry) => entry.deviceId === deviceId ? { ...entry, ...frameFigures } : entry)
+}
+
+// `summary` is from planRecovery.
+export function toRecoveredSession (session, summary, nowUtcMs) {
+  return {
+    ...addStopReason(session),
+    state: 'recovered',
+    endRigTimeNs: summary.endRigTimeNs,
+    tracks: updateTracks(session, summary.trackCounts),
+    syncReport: updateSyncReport(session, summary.frameFigures),
+    failureReason: null,
+    recovery: { recoveredAtUtc: new Date(nowUtcMs).toISOString(), ...summary.recovery }
+  }
+}
+
+// A take that had already failed keeps its first reason, which is the cause.
+export function toFailedSession (session, failureReason) {
+  return { ...addStopReason(session), state: 'failed', failureReason: session.failureReason ?? failureReason }
+}

@@ -1,5 +1,5 @@
 // Shown for a value that was not measured.
-export const NO_VALUE = '—'
+export const NO_VALUE = '–'
 
 export const joinDetails = (parts) => parts.filter(Boolean).join(' · ')
 

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native'
+
+import { CONTROL_HEIGHT, SPACING } from '#styles/spacing.js'
+import { Button } from '#views/components/common/button.jsx'
+import { Notice } from '#views/components/common/notice.jsx'
+import { ProgressBar } from '#views/components/common/progress-bar.jsx'
+import { Spinner } from '#views/components/common/spinner.jsx'
+import { OPERATION_WORDS } from '#views/format/session-words.js'
+
+export function OperationProgress ({ operation, onCancel }) {
+  const label = OPERATION_WORDS[operation.kind].running
+  return (
+    <View style={styles.line}>
+      {operation.progress === null ? <Spinner label={label} style={styles.progress} /> : <ProgressBar label={label} fraction={operation.progress} style={styles.progress} />}
+      {operation.isCancellable && <Button label='Cancel' onPress={onCancel} />}
+    </View>
+  )
+}
+
+// The outcomes that do not show on the page itself. The rename dialog shows its own failure.
+export function OperationOutcome ({ operation: { kind, status, errorMessage, result }, onDismiss }) {
+  if (status === 'failed' && kind !== 'rename') {
+    return <Notice tone='error' title={OPERATION_WORDS[kind].failed} message={errorMessage} onDismiss={onDismiss} />
+  }
+  if (status === 'succeeded' && kind === 'export' && result.directoryName) {
+    return <Notice tone='success' title='Exported' message={`The copy is in the folder ${result.directoryName}.`} onDismiss={onDismiss} />
+  }
+  return null
+}
+
+const styles = StyleSheet.create({
+  line: { minHeight: CONTROL_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.base },
+  progress: { flex: 1 }
+})

@@ -1,0 +1,66 @@
+// One figure at a time for every phone, on a shared scale.
+
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { SPACING } from '#styles/spacing.js'
+import { Section } from '#views/components/common/section.jsx'
+import { SegmentedControl } from '#views/components/common/segmented-control.jsx'
+import { Text } from '#views/components/common/text.jsx'
+import { findSyncEntry } from '#views/components/sessions/session-devices.js'
+import { SYNC_METRICS, createChartScale } from '#views/components/sessions/sync-chart-model.js'
+import { SyncReportRow, syncColumnStyles } from '#views/components/sessions/sync-report-row.jsx'
+import { formatNumber } from '#views/format/number-format.js'
+import { formatInterval } from '#views/format/time-format.js'
+import { useTimeUnit } from '#views/hooks/use-time-unit.js'
+
+const METRIC_OPTIONS = Object.entries(SYNC_METRICS).map(([value, { label }]) => ({ value, label }))
+
+const METRIC_DESCRIPTIONS = {
+  offset: 'Worst distance from the leader’s clock. The line is its error bound.',
+  jitter: 'Worst spread of the clock measurements. It rises on busy Wi-Fi.',
+  phase: 'Worst distance from the leader’s exposure start, apart from clock error.'
+}
+
+function Axis ({ metric, scale, timeUnit }) {
+  const formatTick = (valueUs) => timeUnit === 'ms'
+    ? formatNumber(valueUs / 1000, { fractionDigits: valueUs % 1000 === 0 ? 0 : 1, isSigned: metric.isSigned })
+    : formatNumber(valueUs, { isSigned: metric.isSigned })
+  return (
+    <View aria-hidden style={syncColumnStyles.row}>
+      <View style={syncColumnStyles.name} />
+      <View style={[syncColumnStyles.plot, styles.axis]}>
+        {[scale.minUs, scale.maxUs].map((valueUs) => <Text key={valueUs} variant='caption' color='textSecondary' allowFontScaling={false}>{formatTick(valueUs)}</Text>)}
+      </View>
+      <View style={syncColumnStyles.value} />
+    </View>
+  )
+}
+
+export function SyncReport ({ session, onOpenDevice }) {
+  const timeUnit = useTimeUnit()
+  const [metricName, setMetricName] = useState('offset')
+  const metric = SYNC_METRICS[metricName]
+  const scale = createChartScale(metric, session.syncReport)
+  return (
+    <Section title='Sync report'>
+      <View style={styles.report}>
+        <SegmentedControl label='Figure in the chart' options={METRIC_OPTIONS} value={metricName} onChange={setMetricName} />
+        <View>
+          {session.devices.map((device) => (
+            <SyncReportRow key={device.id} device={device} entry={findSyncEntry(session, device.id)} metric={metric} scale={scale} onPress={() => onOpenDevice(device.id)} />
+          ))}
+          <Axis metric={metric} scale={scale} timeUnit={timeUnit} />
+        </View>
+        <Text variant='caption' color='textSecondary'>
+          {METRIC_DESCRIPTIONS[metricName]} The band is good: within {formatInterval(metric.goodLimitUs, timeUnit)}. Tap a phone for its tracks and full report.
+        </Text>
+      </View>
+    </Section>
+  )
+}
+
+const styles = StyleSheet.create({
+  report: { gap: SPACING.md, paddingVertical: SPACING.sm },
+  axis: { flexDirection: 'row', justifyContent: 'space-between', paddingTop: SPACING.xs }
+})

@@ -1,0 +1,59 @@
+// Simulated phones in a browser: one virtual scheduler, one in-memory network, and storage on the dev server's disk.
+
+import { launchApp } from '#core/app/app-actions.js'
+import { createStore } from '#core/store.js'
+import { CLIP_ANGLE_COUNT } from '#dev/simulator/clip-loader.js'
+import { PHONE_MODELS } from '#dev/simulator/phone-models.js'
+import { createRandom } from '#dev/simulator/random.js'
+import { createSimulatedPhone } from '#dev/simulator/simulated-phone.js'
+import { createVirtualScheduler } from '#dev/simulator/virtual-scheduler.js'
+import { createInMemoryNetwork } from '#test/fakes/in-memory-network.js'
+
+import { fetchClip } from './fetch-clip.js'
+import { createRemoteStorage } from './remote-storage.js'
+import { yieldToEventLoop } from './yield-to-event-loop.js'
+
+const GRANTED_PERMISSIONS = { camera: 'granted', microphone: 'granted', localNetwork: 'granted' }
+const DISPLAY_NAMES = [
+  'Front', 'Left', 'Right', 'Back', 'Front high', 'Left high', 'Right high', 'Back high',
+  'Front low', 'Left low', 'Right low', 'Back low', 'Front wide', 'Left wide', 'Right wide', 'Back wide'
+]
+
+// A phone's name says which of the clip's angles it shows.
+export const getDefaultDisplayName = (phoneIndex) => DISPLAY_NAMES[phoneIndex] ?? `Spare ${phoneIndex - DISPLAY_NAMES.length + 1}`
+
+// `getUtcMs` replaces the scheduler's fixed calendar.
+export function createBrowserWorld ({ seed, getUtcMs, isPreviewFrozen = false }) {
+  const random = createRandom(seed)
+  const virtualScheduler = createVirtualScheduler({ flushPromises: yieldToEventLoop })
+  const scheduler = { ...virtualScheduler, getUtcMs: getUtcMs ?? virtualScheduler.getUtcMs }
+  const network = createInMemoryNetwork({ scheduler, seed: random.getUint32() })
+  const storage = createRemoteStorage(`${location.origin}/files`)
+  const clipsByAngle = []
+  let launchCount = 0
+
+  // Returns a simulated phone whose app has not been launched. `relaunch` sets its `platform`, `store` and `app`.
+  // `platformOverrides(platform)` returns the parts of the platform to replace.
+  async function createPhone ({ phoneIndex, documentsDirectory, model = PHONE_MODELS.iphone17Pro, permissions, platformOverrides, ...phoneOptions }) {
+    const phoneSeed = random.getUint32()
+    const angleIndex = phoneIndex % CLIP_ANGLE_COUNT
+    const { clip, footage } = await (clipsByAngle[angleIndex] ??= fetchClip(angleIndex, { isFrozen: isPreviewFrozen }))
+    const fileSystem = storage.createFileSystem(documentsDirectory)
+    await fileSystem.makeDirectory(documentsDirectory)
+
+    const phone = createSimulatedPhone({ scheduler, network, model, fileSystem, clip, seed: phoneSeed, displayName: getDefaultDisplayName(phoneIndex), ...phoneOptions })
+    for (const [name, status] of Object.entries({ ...GRANTED_PERMISSIONS, ...permissions })) phone.setPermission(name, status)
+
+    function relaunch () {
+      const platform = phone.launch()
+      phone.platform = { ...platform, ...platformOverrides?.(platform) }
+      phone.store = createStore(phone.platform)
+      phone.app = { store: phone.store, platform: phone.platform, launchId: ++launchCount, footage, getPreviewState: phone.getPreviewState }
+      return phone.store.dispatch(launchApp())
+    }
+
+    return Object.assign(phone, { fileSystem, documentsDirectory, relaunch })
+  }
+
+  return { scheduler, network, storage, createPhone }
+}

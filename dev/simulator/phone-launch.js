@@ -16,7 +16,8 @@ const MAX_INITIAL_HOST_TIME_NS = 3600 * NS_PER_S
 
 export function createPhoneLaunch (hardware) {
   const { scheduler, appScheduler, model, clip, random, conditions, storage, storedItems, networkHost, exporter, recordsMedia } = hardware
-  const hostClock = createHostClock({ scheduler, initialHostTimeNs: Math.round(random.getUniform(0, MAX_INITIAL_HOST_TIME_NS)), skew: hardware.clockSkew })
+  const initialHostTimeNs = Math.round(random.getUniform(0, MAX_INITIAL_HOST_TIME_NS))
+  const hostClock = createHostClock({ scheduler, initialHostTimeNs, ...hardware.oscillator })
   const appProcess = createAppProcess({ scheduler: appScheduler, hostClock })
   const fileSystem = storage.createFileSystem(appProcess)
   const controls = createCameraControls({ scheduler, model, meteringErrors: hardware.meteringErrors, getSceneEv: () => conditions.sceneEv })

@@ -28,7 +28,9 @@ const createConditions = () => ({
 
 // With `recordsMedia` false, a take writes only its index files. `appScheduler` runs the app's JavaScript and
 // no simulated hardware, so that a benchmark can time the app alone.
-export function createSimulatedPhone ({ scheduler, appScheduler = scheduler, model, seed, fileSystem, clip, network, displayName, recordsMedia = true }) {
+export function createSimulatedPhone ({
+  scheduler, appScheduler = scheduler, model, seed, fileSystem, clip, network, displayName, recordsMedia = true, skewRampPpmPerMinute = 0
+}) {
   const random = createRandom(seed)
   const conditions = createConditions()
   const storage = createStorage(fileSystem)
@@ -47,7 +49,7 @@ export function createSimulatedPhone ({ scheduler, appScheduler = scheduler, mod
     exporter,
     networkHost,
     storedItems: new Map(displayName === undefined ? [] : [['settings', JSON.stringify({ displayName })]]),
-    clockSkew: random.getUniform(-MAX_CLOCK_SKEW, MAX_CLOCK_SKEW),
+    oscillator: { skew: random.getUniform(-MAX_CLOCK_SKEW, MAX_CLOCK_SKEW), skewRampPpmPerMinute },
     sensorSeed: random.getUint32(),
     meteringErrors: sampleMeteringErrors(random),
     onTrueExposureStart: exposureEmitter.emit

@@ -30,7 +30,10 @@ export function createTestWorld ({ seed = 1, networkProfile, fs = memfs().fs, ro
     const documentsDirectory = `${rootDirectory}/phone-${phoneIndex + 1}`
     fs.mkdirSync(documentsDirectory, { recursive: true })
     const fileSystem = createNodeFileSystem({ fs, documentsDirectory })
-    const phone = createSimulatedPhone({ scheduler, network, model, fileSystem, seed: random.getUint32(), clip: await readClip(phoneIndex), ...phoneOptions })
+    // The first phone's clock is the reference against which the others drift.
+    const skewRampPpmPerMinute = phoneIndex === 0 ? 0 : networkProfile?.skewRampPpmPerMinute
+    const clip = await readClip(phoneIndex)
+    const phone = createSimulatedPhone({ scheduler, network, model, fileSystem, clip, skewRampPpmPerMinute, seed: random.getUint32(), ...phoneOptions })
     for (const [name, status] of Object.entries({ ...GRANTED_PERMISSIONS, ...permissions })) phone.setPermission(name, status)
     phones.push(phone)
     return Object.assign(phone, { documentsDirectory })

@@ -8,31 +8,35 @@
 
 import { getGridErrorNs } from '#core/phase/frame-grid.js'
 
-const P = globalThis.P ?? {}
+// Indexes into the state.
 const PHASE = 0
 const RATE_ERROR = 1
 const FIRST_ROUNDING_ERROR = 2
 
-// Standard deviations. The initial ones are orders of magnitude only, and the measurements replace them.
-const INITIAL_RATE_ERROR = 200e-6
-const INITIAL_ROUNDING_ERROR_NS = P.round ?? 5000
+// Standard deviations. The initial ones are orders of magnitude, and the measurements replace them.
+const INITIAL_RATE_ERROR_RATIO = 200e-6
+const INITIAL_ROUNDING_ERROR_NS = 5000
 const INITIAL_TIMESTAMP_NOISE_NS = 50000
 const MIN_TIMESTAMP_NOISE_NS = 5000
-const PHASE_WANDER_PER_FRAME_NS = P.wander ?? 300
-const RATE_WANDER_PER_FRAME_NS = P.rate ?? 2
+const COARSE_ROUNDING_ERROR_NS = 10000
+const PHASE_WANDER_PER_FRAME_NS = 100
+const RATE_WANDER_PER_FRAME_NS = 0.5
+const RATE_CHANGE_AT_DISTURBANCE_NS = 500
 
+// An innovation is a measured phase minus the predicted one. Its score counts standard deviations.
+const OUTLIER_SCORE = 5
+const MAX_NOISE_SCORE = 3
 const NOISE_SMOOTHING = 0.02
-const OUTLIER_DEVIATIONS = 5
-const BIAS_SMOOTHING = P.bs ?? 0.1
-const MAX_BIAS_DEVIATIONS = P.mb ?? 0.8
+const MAX_MEAN_SCORE = 1
+const MEAN_SCORE_SMOOTHING = 0.1
 
 export function createSensorFilter ({ periodNs, fineAdjustmentsNs = [] }) {
-  const variances = [periodNs ** 2, (INITIAL_RATE_ERROR * periodNs) ** 2, ...fineAdjustmentsNs.map(() => INITIAL_ROUNDING_ERROR_NS ** 2)]
-  const size = variances.length
-  const state = variances.map(() => 0)
-  const covariance = variances.map((variance, row) => variances.map((_, column) => row === column ? variance : 0))
+  const initialDeviations = [periodNs, INITIAL_RATE_ERROR_RATIO * periodNs, ...fineAdjustmentsNs.map(() => INITIAL_ROUNDING_ERROR_NS)]
+  const size = initialDeviations.length
+  const state = initialDeviations.map(() => 0)
+  const covariance = initialDeviations.map((deviation, row) => state.map((_, column) => row === column ? deviation ** 2 : 0))
   let noiseVariance = INITIAL_TIMESTAMP_NOISE_NS ** 2
-  let biasDeviations = 0
+  let meanScore = 0
   let wasOutlier = false
 
   function findRoundingErrorIndex (adjustmentNs) {
@@ -40,7 +44,7 @@ export function createSensorFilter ({ periodNs, fineAdjustmentsNs = [] }) {
     return fineIndex < 0 ? null : FIRST_ROUNDING_ERROR + fineIndex
   }
 
-  function addToPhase (stateIndex, factor) {
+  function addStateToPhase (stateIndex, factor) {
     state[PHASE] += factor * state[stateIndex]
     for (let index = 0; index < size; index++) covariance[PHASE][index] += factor * covariance[stateIndex][index]
     for (let index = 0; index < size; index++) covariance[index][PHASE] += factor * covariance[index][stateIndex]
@@ -57,39 +61,43 @@ export function createSensorFilter ({ periodNs, fineAdjustmentsNs = [] }) {
     }
   }
 
+  // Moves the noise estimate towards the value at which squared scores average 1.
+  function updateNoiseVariance (score) {
+    const noiseRatio = noiseVariance / (covariance[PHASE][PHASE] + noiseVariance)
+    const excess = Math.min(Math.abs(score), MAX_NOISE_SCORE) ** 2 - 1
+    noiseVariance = Math.max(MIN_TIMESTAMP_NOISE_NS ** 2, noiseVariance * (1 + NOISE_SMOOTHING * noiseRatio * excess))
+  }
+
+  // Something outside the model moved the phase: a still, a correction of the rig clock or a new grid.
+  function addDisturbance (phaseVariance) {
+    covariance[PHASE][PHASE] += phaseVariance
+    covariance[RATE_ERROR][RATE_ERROR] += RATE_CHANGE_AT_DISTURBANCE_NS ** 2
+    meanScore = 0
+  }
+
   return {
     // Advances by `frameCount` frames under one request. `uncertaintyNs` is a further standard deviation of the phase.
     advanceFrames ({ frameCount, adjustmentNs = 0, uncertaintyNs = 0 }) {
       const roundingErrorIndex = findRoundingErrorIndex(adjustmentNs)
       state[PHASE] += frameCount * adjustmentNs
-      addToPhase(RATE_ERROR, frameCount)
-      if (roundingErrorIndex !== null) addToPhase(roundingErrorIndex, frameCount)
-      else if (adjustmentNs !== 0) covariance[PHASE][PHASE] += frameCount * (2 * INITIAL_ROUNDING_ERROR_NS) ** 2
+      addStateToPhase(RATE_ERROR, frameCount)
+      if (roundingErrorIndex !== null) addStateToPhase(roundingErrorIndex, frameCount)
+      else if (adjustmentNs !== 0) covariance[PHASE][PHASE] += frameCount * COARSE_ROUNDING_ERROR_NS ** 2
       covariance[PHASE][PHASE] += frameCount * PHASE_WANDER_PER_FRAME_NS ** 2 + uncertaintyNs ** 2
       covariance[RATE_ERROR][RATE_ERROR] += frameCount * RATE_WANDER_PER_FRAME_NS ** 2
     },
 
+    // One outlier is ignored as a bad timestamp. A second one, or a run of scores with one sign, is a disturbance.
     addExposureStart (startNs) {
       const innovationNs = getGridErrorNs({ originNs: state[PHASE], periodNs }, startNs)
-      const phaseVariance = covariance[PHASE][PHASE]
-      const deviations = innovationNs / Math.sqrt(phaseVariance + noiseVariance)
-      const isOutlier = Math.abs(deviations) > OUTLIER_DEVIATIONS
-      const isPhaseJump = isOutlier && wasOutlier
-      wasOutlier = isOutlier && !isPhaseJump
-      noiseVariance *= 1 + NOISE_SMOOTHING * (Math.min(deviations ** 2, 9) - 1) * noiseVariance / (phaseVariance + noiseVariance)
-      noiseVariance = Math.max(noiseVariance, MIN_TIMESTAMP_NOISE_NS ** 2)
+      const score = innovationNs / Math.sqrt(covariance[PHASE][PHASE] + noiseVariance)
+      const isOutlier = Math.abs(score) > OUTLIER_SCORE
+      updateNoiseVariance(score)
+      wasOutlier = isOutlier && !wasOutlier
       if (wasOutlier) return
-      if (isPhaseJump) {
-        covariance[PHASE][PHASE] += innovationNs ** 2
-        covariance[RATE_ERROR][RATE_ERROR] += (P.jr ?? 1000) ** 2
-      } else {
-        biasDeviations += BIAS_SMOOTHING * (deviations - biasDeviations)
-        if (Math.abs(biasDeviations) > MAX_BIAS_DEVIATIONS) {
-          covariance[PHASE][PHASE] += noiseVariance
-          covariance[RATE_ERROR][RATE_ERROR] += (P.br ?? 300) ** 2
-          biasDeviations = 0
-        }
-      }
+      meanScore += MEAN_SCORE_SMOOTHING * (score - meanScore)
+      if (isOutlier) addDisturbance(innovationNs ** 2)
+      else if (Math.abs(meanScore) > MAX_MEAN_SCORE) addDisturbance(noiseVariance)
       correctState(innovationNs)
     },
 

@@ -1,4 +1,4 @@
-// npm run screenshots -- [FILE_PREFIX…] [--only TEXT] [--variants LIST] [--output-directory DIR]
+// npm run screenshots -- [FILE_PREFIX…] [--only TEXT] [--variants LIST] [--output-directory DIR] [--picture PATH]
 // Runs the scenarios in scenarios/, saves what they capture, and prints the layout defects that it measures.
 
 import { mkdirSync, mkdtempSync, readdirSync, rmSync } from 'node:fs'
@@ -19,15 +19,17 @@ function parseOptions () {
     options: {
       only: { type: 'string', default: '' },
       variants: { type: 'string', default: Object.keys(VARIANTS).join(',') },
-      'output-directory': { type: 'string', default: 'build/screenshots' }
+      'output-directory': { type: 'string', default: 'build/screenshots' },
+      picture: { type: 'string' }
     }
   })
   const allFileNames = readdirSync(SCENARIOS_DIRECTORY).map((file) => parse(file).name)
   const fileNames = allFileNames.filter((fileName) => positionals.length === 0 || positionals.some((prefix) => fileName.startsWith(prefix)))
   if (fileNames.length === 0) throw new Error(`No scenario file starts with ${positionals.join(' or ')}. The files are: ${allFileNames.join(', ')}.`)
+  if (values.picture && fileNames.length > 1) throw new Error(`--picture takes one scenario file, not ${fileNames.join(', ')}.`)
   const variantNames = values.variants.split(',')
   if (!variantNames.every((name) => name in VARIANTS)) throw new Error(`--variants takes ${Object.keys(VARIANTS).join(', ')}, not ${values.variants}.`)
-  return { fileNames, variantNames, namePattern: new RegExp(values.only, 'i'), outputDirectory: values['output-directory'] }
+  return { fileNames, variantNames, namePattern: new RegExp(values.only, 'i'), outputDirectory: values['output-directory'], picturePath: values.picture }
 }
 
 async function openPage (browser, url, reportError) {
@@ -73,7 +75,7 @@ async function writeContactSheets ({ browser, captures, outputDirectory }) {
   }
 }
 
-async function runScenarios ({ browser, url, fileNames, namePattern, variantNames, outputDirectory: rootDirectory }) {
+async function runScenarios ({ browser, url, fileNames, namePattern, variantNames, outputDirectory: rootDirectory, picturePath }) {
   const listPage = await openPage(browser, url, reportError)
   const scenarios = (await listPage.evaluate(() => window.harness.listScenarios())).filter(({ name }) => namePattern.test(name))
   await listPage.close()
@@ -88,6 +90,7 @@ async function runScenarios ({ browser, url, fileNames, namePattern, variantName
       captures.push(...await runScenario({ browser, url, scenario, variantNames, outputDirectory }))
     }
     await writeContactSheets({ browser, captures, outputDirectory })
+    if (picturePath) await writeContactSheet({ browser, captures, path: picturePath, columnCount: captures.length, scale: 1.5, hasCaptions: false })
   }
 }
 

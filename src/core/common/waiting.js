@@ -9,3 +9,10 @@ export async function waitUntil (clock, isDone, timeoutMs) {
   }
   return isDone()
 }
+
+// Settles as `promise` does, or resolves undefined after `timeoutMs`.
+export function limitWait (clock, promise, timeoutMs) {
+  let timerId
+  const timeout = new Promise((resolve) => { timerId = clock.setTimeout(resolve, timeoutMs) })
+  return Promise.race([promise, timeout]).finally(() => clock.clearTimeout(timerId))
+}

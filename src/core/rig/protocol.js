@@ -8,15 +8,19 @@ import { countSchema, idSchema, nameSchema, numberSchema, utcTimeSchema } from '
 import { NS_PER_S } from '#core/common/units.js'
 import { appliedSettingsSchema, deviceSchema, frameGridSchema, syncBadgeSchema, syncMethodSchema } from '#core/sessions/session-schema.js'
 
+import { createRateLimiter } from './rate-limiter.js'
+
 export const PROTOCOL_VERSION = 1
 export const MAX_DEVICE_COUNT = 16
 export const JOIN_CODE_LENGTH = 4
 export const PING_INTERVAL_MS = 100
 export const STATUS_INTERVAL_NS = 0.45 * NS_PER_S
 export const SILENCE_TIMEOUT_NS = 3 * NS_PER_S
-export const MAX_MESSAGES_PER_S = 200
 // How many unanswered pings each side remembers.
 export const MAX_PENDING_PING_COUNT = 32
+const MAX_MESSAGES_PER_S = 200
+
+export const createMessageLimiter = (clock) => createRateLimiter({ clock, maxCount: MAX_MESSAGES_PER_S, windowNs: NS_PER_S })
 
 export const joinCodeSchema = v.pipe(v.string(), v.regex(/^[0-9]{4}$/, 'Enter the 4 digits shown on the leader.'))
 
@@ -56,7 +60,7 @@ const statusSchema = v.object({
   droppedFrameCount: countSchema
 })
 
-// Each returns a function that gives the validated message, or null.
+// Returns a function that gives the validated message, or null.
 function createMessageParser (entriesByType) {
   const schemas = new Map(Object.entries(entriesByType).map(([type, entries]) => [type, v.object({ t: v.literal(type), ...entries })]))
   return function parseMessage (message) {

@@ -1,0 +1,157 @@
+// Brings the camera to the latest request, one task at a time. A request is { controls, meteringCount, revision }.
+// While a take holds the lock the format stays as it is; a change of format waits for the unlock.
+
+import isEqual from 'fast-deep-equal'
+
+import { createEmitter } from '#core/common/emitter.js'
+import { createTaskQueue } from '#core/common/task-queue.js'
+import { NS_PER_S } from '#core/common/units.js'
+
+import { createAppliedSettings } from './applied-settings.js'
+import { DEFAULT_CONTROLS } from './camera-controls.js'
+import { findRejections } from './control-rejections.js'
+import { selectFormat } from './format-selection.js'
+import { createValueController } from './value-controller.js'
+
+const RESTART_DELAY_NS = 2 * NS_PER_S
+
+export function createCameraController ({ platform, deviceMonitor, isRig }) {
+  const { camera, clock } = platform
+  const valueController = createValueController({ platform, isRig })
+  const enqueueTask = createTaskQueue()
+  const idleEvent = createEmitter()
+  let request = null
+  let appliedRequest = null
+  let formatRequest = null
+  let format = null
+  let rejections = []
+  let interruptionReason = null
+  let failure = null
+  let pendingTaskCount = 0
+  let isLocked = false
+  let isClosed = false
+
+  function getStatus () {
+    if (failure) return 'failed'
+    if (interruptionReason) return 'interrupted'
+    return format ? 'running' : 'starting'
+  }
+
+  function markFailed (message) {
+    failure = { message, atNs: clock.getHostTimeNs() }
+    formatRequest = null
+    appliedRequest = null
+  }
+
+  function runTask (task) {
+    pendingTaskCount++
+    return enqueueTask(task).finally(() => {
+      pendingTaskCount--
+      if (pendingTaskCount === 0 && !isClosed) idleEvent.emit()
+    })
+  }
+
+  async function configure (nextFormatRequest) {
+    format = null
+    format = await camera.configure(nextFormatRequest)
+    formatRequest = nextFormatRequest
+    failure = null
+  }
+
+  const getSettings = () => createAppliedSettings({ values: camera.getValues(), format, controls: request?.controls ?? DEFAULT_CONTROLS })
+
+  async function applyLatestRequest () {
+    const latestRequest = request
+    if (isClosed || interruptionReason || latestRequest === appliedRequest || (isLocked && formatRequest === null)) return
+    try {
+      const nextFormatRequest = selectFormat(deviceMonitor.getFormats(), latestRequest.controls)
+      if (!isLocked && !isEqual(nextFormatRequest, formatRequest)) await configure(nextFormatRequest)
+      await valueController.applyValues({ request: latestRequest, format, isRecording: isLocked })
+      // What the camera measured or answered during an interruption says nothing about the request.
+      if (getStatus() !== 'running') return
+      rejections = findRejections({ controls: latestRequest.controls, applied: getSettings(), hasDepth: deviceMonitor.getDevice().hasDepth })
+      appliedRequest = latestRequest
+    } catch (error) {
+      markFailed(error.message)
+    }
+  }
+
+  function reapplyRequest () {
+    appliedRequest = null
+    if (request) runTask(applyLatestRequest)
+  }
+
+  function restart () {
+    runTask(async () => { formatRequest = null })
+    reapplyRequest()
+  }
+
+  async function captureOutsideLog (path) {
+    try {
+      await configure({ ...formatRequest, logProfile: false })
+      await valueController.applyValues({ request: appliedRequest ?? request, format, isRecording: false })
+      await valueController.waitUntilSteady()
+      return await camera.captureDetailShot(path)
+    } finally {
+      formatRequest = null
+      appliedRequest = null
+      await applyLatestRequest()
+    }
+  }
+
+  // Resolves null where the format takes no detail shot and a take forbids leaving it.
+  async function captureDetailShot (path) {
+    if (!format?.logProfile || format.supportsDetailShot) return camera.captureDetailShot(path)
+    return runTask(async () => isLocked || isClosed ? null : captureOutsideLog(path))
+  }
+
+  const stopListening = camera.onInterruption(({ reason }) => {
+    interruptionReason = reason === 'error' ? null : reason
+    if (reason === 'error') markFailed('the camera reported an error')
+    if (reason === null) reapplyRequest()
+  })
+
+  return {
+    getStatus,
+    getSettings,
+    runTask,
+    restart,
+    captureDetailShot,
+    onIdle: idleEvent.subscribe,
+    isMetering: valueController.isMetering,
+    getCustomExposure: valueController.getCustomExposure,
+    getFormat: () => format,
+    getRejections: () => rejections,
+    getProblem: () => ({ interruptionReason, errorMessage: failure?.message ?? null }),
+    isIdle: () => pendingTaskCount === 0,
+    isLocked: () => isLocked,
+    getSettledRevision: () => pendingTaskCount === 0 ? appliedRequest?.revision ?? null : null,
+
+    setRequest (nextRequest) {
+      request = nextRequest
+      runTask(applyLatestRequest)
+    },
+
+    lock () {
+      isLocked = true
+    },
+
+    unlock () {
+      isLocked = false
+      reapplyRequest()
+    },
+
+    // Called four times a second.
+    update () {
+      if (pendingTaskCount > 0) return
+      if (failure && clock.getHostTimeNs() - failure.atNs > RESTART_DELAY_NS) reapplyRequest()
+      else if (appliedRequest && getStatus() === 'running') valueController.trackExposure(format)
+    },
+
+    close () {
+      isClosed = true
+      stopListening()
+      return runTask(() => camera.stop())
+    }
+  }
+}

@@ -1,0 +1,72 @@
+// Follows the genlock accessory whenever that is safe. Following can stop the camera, so it never starts during a take.
+// After a loss or a mismatch the camera goes back to software alignment.
+
+const FOLLOWING_STATUSES = ['calibrating', 'locked']
+const FAULT_STATUSES = ['signalLost', 'signalMismatch']
+
+export function createGenlockController ({ platform: { genlock }, cameraController, raiseWarning }) {
+  let status = genlock.getStatus()
+  let faultStatus = null
+  let followedFormat = null
+  let mismatchedFps = null
+
+  function canFollow () {
+    const format = cameraController.getFormat()
+    return genlock.getStatus() === 'ready' && cameraController.getStatus() === 'running' && !cameraController.isLocked() &&
+      format !== followedFormat && format.fps !== mismatchedFps
+  }
+
+  async function follow () {
+    if (!canFollow()) return
+    followedFormat = cameraController.getFormat()
+    try {
+      await genlock.follow(followedFormat.fps)
+    } catch {
+      raiseWarning('genlockMismatch', (name) => `${name} can't use genlock with these camera settings and uses software alignment.`)
+    }
+  }
+
+  function followIfReady () {
+    if (canFollow()) cameraController.runTask(follow)
+  }
+
+  // A failed unfollow leaves nothing to undo: the next change of format ends following too.
+  function unfollow () {
+    cameraController.runTask(async () => {
+      await genlock.unfollow().catch(() => {})
+      followedFormat = null
+    })
+  }
+
+  function handleMismatch () {
+    mismatchedFps = followedFormat?.fps ?? null
+    raiseWarning('genlockMismatch', (name) => `The genlock signal on ${name} is not ${mismatchedFps} fps. Change the signal or the frame rate; until then it uses software alignment.`)
+    unfollow()
+    cameraController.restart()
+  }
+
+  function handleStatus (nextStatus) {
+    const previousStatus = status
+    status = nextStatus
+    if (status !== 'ready') faultStatus = FAULT_STATUSES.includes(status) ? status : null
+    if (status === 'notConnected') mismatchedFps = null
+
+    if (status === 'signalMismatch') {
+      handleMismatch()
+    } else if (status === 'notConnected' || status === 'signalLost') {
+      if (previousStatus === 'locked') raiseWarning('genlockLost', (name) => `${name} lost genlock and continues with software alignment. Check its cable.`)
+      unfollow()
+    }
+    followIfReady()
+  }
+
+  const subscriptions = [genlock.onChange(handleStatus), cameraController.onIdle(followIfReady)]
+
+  return {
+    isFollowing: () => FOLLOWING_STATUSES.includes(status),
+    isLocked: () => status === 'locked',
+    // The fault that ended following, which the accessory's own status no longer shows; or null.
+    getFaultStatus: () => faultStatus,
+    close: () => subscriptions.forEach((unsubscribe) => unsubscribe())
+  }
+}

@@ -1,0 +1,124 @@
+// An admitted follower: obeys the leader's messages, and sends back its status and reports.
+
+import { findConditions } from '#core/capture/device-conditions.js'
+import { createLocalCapture } from '#core/capture/local-capture.js'
+import { NO_SYNC } from '#core/capture/phone-views.js'
+import { closeGap, openGap } from '#core/capture/session-updates.js'
+import { createStillReadout } from '#core/capture/still-readout.js'
+import { createWarningList } from '#core/capture/warning-list.js'
+import { NS_PER_S } from '#core/common/units.js'
+
+import { createClockLog } from './clock-log.js'
+import { createFollowerClock } from './follower-clock.js'
+import { SILENCE_TIMEOUT_NS, STATUS_INTERVAL_NS } from './protocol.js'
+import { createReportOutbox } from './report-outbox.js'
+
+const MAX_SYNC_AGE_NS = 1.2 * NS_PER_S
+
+export function createFollower ({ services, rig, send }) {
+  const { platform: { clock, fileSystem }, deviceMonitor, publishReadouts } = services
+  const deviceId = deviceMonitor.getDevice().id
+  const localCapture = createLocalCapture({ ...services, rig, role: 'follower' })
+  const { cameraController, frameTiming, getActiveTake } = localCapture
+  const outbox = createReportOutbox(send)
+  const warningList = createWarningList()
+  const stillReadout = createStillReadout(clock)
+  const logClockSample = createClockLog({ fileSystem, deviceId })
+  const followerClock = createFollowerClock({
+    clock,
+    send,
+    isRecording: () => getActiveTake() !== null,
+    onMapping: frameTiming.setMapping,
+    onSample: (sample) => logClockSample(sample, getActiveTake())
+  })
+  let sync = { measurement: NO_SYNC, receivedAtNs: -Infinity }
+  let statusSentAtNs = -Infinity
+  let lastSeenNs = clock.getHostTimeNs()
+  let isInGap = false
+
+  function sendStatus (status = localCapture.getStatus()) {
+    statusSentAtNs = clock.getHostTimeNs()
+    send({ t: 'status', status })
+  }
+
+  cameraController.onIdle(() => sendStatus())
+  localCapture.onReport((report) => {
+    outbox.addReport(report)
+    warningList.addReport(deviceId, report)
+    stillReadout.addReport(deviceId, report)
+    if (report.type === 'take') publishReadouts()
+  })
+
+  const handlers = {
+    clockPing: followerClock.handlePing,
+    settings: cameraController.setRequest,
+    stop: localCapture.stopTake,
+    sync ({ grid, reportCount, measurement }, receivedAtNs) {
+      sync = { measurement, receivedAtNs }
+      frameTiming.setGrid(grid)
+      outbox.acknowledge(reportCount)
+      getActiveTake()?.writer.addSync(deviceId, measurement)
+    },
+    start (command) {
+      if (getActiveTake() === null) {
+        warningList.clear()
+        frameTiming.setGrid(command.grid)
+      }
+      localCapture.startTake(command)
+    },
+    still (command) {
+      stillReadout.start({ id: command.id, expectedCount: 1, pendingDeviceIds: [deviceId] })
+      localCapture.getWriter(command.sessionId).addSync(deviceId, getSync())
+      localCapture.captureStill(command)
+    }
+  }
+
+  const getSync = () => clock.getHostTimeNs() - sync.receivedAtNs > MAX_SYNC_AGE_NS ? NO_SYNC : sync.measurement
+
+  // This phone's package notes the time without its leader, as the leader's does.
+  function updateGap () {
+    const isSilent = clock.getHostTimeNs() - lastSeenNs > SILENCE_TIMEOUT_NS
+    const take = getActiveTake()
+    if (isSilent === isInGap) return
+    isInGap = isSilent
+    if (take === null || !frameTiming.isReady()) return
+    const rigTimeNs = frameTiming.toRigTimeNs(lastSeenNs)
+    take.writer.update((session) => isSilent ? openGap(session, deviceId, rigTimeNs) : closeGap(session, deviceId, rigTimeNs))
+  }
+
+  function createReadouts (status) {
+    const readouts = localCapture.getReadouts(status)
+    const capture = { ...readouts.capture, still: stillReadout.getReadout(), warnings: warningList.getWarnings(findConditions(status)) }
+    return { ...readouts, capture, rig: { sync: getSync() } }
+  }
+
+  return {
+    stopNow: localCapture.stopNow,
+    waitUntilSaved: localCapture.waitUntilSaved,
+    getReadouts: () => createReadouts(localCapture.getStatus()),
+
+    handleConnected () {
+      sendStatus()
+      outbox.resend()
+    },
+
+    handleMessage (message, receivedHostTimeNs) {
+      lastSeenNs = receivedHostTimeNs
+      handlers[message.t](message, receivedHostTimeNs)
+      if (isInGap) updateGap()
+    },
+
+    update () {
+      const status = localCapture.getStatus()
+      localCapture.update(status)
+      updateGap()
+      if (clock.getHostTimeNs() - statusSentAtNs >= STATUS_INTERVAL_NS) sendStatus(status)
+      return createReadouts(status)
+    },
+
+    close () {
+      followerClock.close()
+      return localCapture.close()
+    }
+  }
+}

@@ -9,6 +9,7 @@ import { DARK_THEME } from '#styles/themes.js'
 import { useStackOptions } from '#views/navigation/navigation-options.js'
 import { TabBar } from '#views/navigation/tab-bar.jsx'
 import { CaptureStack } from '#views/pages/capture/capture-stack.jsx'
+import { useViewfinderRoute } from '#views/pages/capture/use-viewfinder-route.js'
 import { ViewfinderPage } from '#views/pages/capture/viewfinder-page.jsx'
 import { SessionsStack } from '#views/pages/sessions/sessions-stack.jsx'
 import { SettingsPage } from '#views/pages/settings/settings-page.jsx'
@@ -19,6 +20,7 @@ const Tabs = createBottomTabNavigator()
 const VIEWFINDER_OPTIONS = { orientation: 'all', gestureEnabled: false, animation: 'fade', contentStyle: { backgroundColor: DARK_THEME.surface } }
 
 function TabNavigator () {
+  useViewfinderRoute()
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name='Capture' component={CaptureStack} />

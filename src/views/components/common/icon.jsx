@@ -23,6 +23,7 @@ const OUTLINE_PATHS = {
   image: 'M3 5h18v14H3zM3 16l5-5 4 4 3-3 6 6',
   share: 'M8 9H4v12h16V9h-4M12 15V3M8.5 6L12 2.5 15.5 6',
   folder: 'M2 5h7l2 3h11v12H2z',
+  ring: 'M12 5a7 7 0 1 0 0 14 7 7 0 0 0 0-14z',
   refresh: 'M20 12a8 8 0 1 1-2.5-5.8M18 2v4.5h-4.5'
 }
 

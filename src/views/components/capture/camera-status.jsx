@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { SPACING } from '#styles/spacing.js'
+import { useTheme } from '#styles/theme-context.js'
+import { MAX_FONT_SCALE } from '#styles/typography.js'
+import { StageMessage } from '#views/components/capture/stage-message.jsx'
+import { Spinner } from '#views/components/common/spinner.jsx'
+import { Text } from '#views/components/common/text.jsx'
+import { useAnnouncement } from '#views/hooks/use-announcement.js'
+
+const STATUS_WORDS = {
+  off: { title: 'Camera off' },
+  starting: { progressLabel: 'Starting camera' },
+  interrupted: { title: 'Camera paused' },
+  failed: { title: 'Camera stopped', progressLabel: 'Trying again' }
+}
+
+// Covers the preview while it is not live, so that a frozen frame is never taken for the scene.
+export function CameraStatus () {
+  const theme = useTheme()
+  const words = useSelector((state) => STATUS_WORDS[state.camera.status])
+  const statusMessage = useSelector((state) => state.camera.statusMessage)
+  useAnnouncement(words?.title)
+  if (!words) return null
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.status, { backgroundColor: theme.surfaceOverlay }]}>
+      {words.title && <Text variant='title' accessibilityRole='header' style={styles.text}>{words.title}</Text>}
+      {statusMessage !== null && <Text variant='detail' color='textSecondary' maxFontSizeMultiplier={MAX_FONT_SCALE.chrome} style={styles.text}>{statusMessage}</Text>}
+      {words.progressLabel && <Spinner label={words.progressLabel} />}
+    </View>
+  )
+}
+
+export function MeteringMessage () {
+  const isMetering = useSelector((state) => state.camera.isMetering)
+  return isMetering && <StageMessage icon='refresh' text='Metering' />
+}
+
+const styles = StyleSheet.create({
+  status: { alignItems: 'center', justifyContent: 'center', gap: SPACING.sm, padding: SPACING.lg },
+  text: { maxWidth: 288, textAlign: 'center' }
+})

@@ -1,0 +1,60 @@
+// Says what each phone made of a control. `phones` is `[{ device, applied }]`, with this phone first.
+
+import { formatControlValue } from '#core/camera/control-format.js'
+import { getAppliedValue } from '#views/components/capture/control-values.js'
+
+const MAX_LISTED_COUNT = 3
+
+function formatList (items) {
+  const hiddenCount = items.length - MAX_LISTED_COUNT
+  const listedText = items.slice(0, MAX_LISTED_COUNT).join(', ')
+  return hiddenCount > 0 ? `${listedText} and ${hiddenCount} more` : listedText
+}
+
+// Returns null when every running camera reports `requestedValue`, as the operator would read it.
+export function describeAppliedDifference (name, requestedValue, phones) {
+  const requestedText = formatControlValue(name, requestedValue)
+  const differences = phones
+    .filter(({ applied }) => getAppliedValue(applied, name) !== null)
+    .map(({ device, applied }) => ({ device, appliedText: formatControlValue(name, getAppliedValue(applied, name)) }))
+    .filter(({ appliedText }) => appliedText !== requestedText)
+  if (differences.length === 0) return null
+  if (phones.length === 1) return `The camera applied ${differences[0].appliedText}.`
+  if (differences.length === phones.length && differences.every(({ appliedText }) => appliedText === differences[0].appliedText)) {
+    return `Every phone applied ${differences[0].appliedText}.`
+  }
+  return `Applied ${formatList(differences.map(({ device, appliedText }) => `${appliedText} on ${device.displayName}`))}.`
+}
+
+const OPTION_WORDS = {
+  depthOn: {
+    capabilityName: 'hasDepth',
+    purpose: 'Lossless depth with each frame',
+    supportText: 'have a depth sensor',
+    phoneLacksText: 'No effect: this phone has no depth sensor',
+    rigLacksText: 'No effect: no phone has a depth sensor'
+  },
+  logProfile: {
+    capabilityName: 'supportsLog',
+    purpose: '10-bit Apple Log, for grading',
+    supportText: 'can record log',
+    phoneLacksText: 'Not available on this phone',
+    rigLacksText: 'Not available on any phone in the rig'
+  }
+}
+
+export const countSupportingPhones = (name, phones) => phones.filter(({ device }) => device[OPTION_WORDS[name].capabilityName]).length
+
+// The subtitle of the `depthOn` or `logProfile` toggle.
+export function describeOption (name, controls, phones) {
+  const words = OPTION_WORDS[name]
+  const supportingCount = countSupportingPhones(name, phones)
+  if (supportingCount === 0) return phones.length === 1 ? words.phoneLacksText : words.rigLacksText
+
+  const inactivePhones = controls[name] ? phones.filter(({ applied }) => applied?.[name] === false) : []
+  if (inactivePhones.length === phones.length) return `Not available in this format at ${formatControlValue('fps', controls.fps)}`
+  if (phones.length === 1) return words.purpose
+
+  const supportText = `${supportingCount} of ${phones.length} phones ${words.supportText}`
+  return inactivePhones.length === 0 ? supportText : `${supportText}. Off on ${formatList(inactivePhones.map(({ device }) => device.displayName))}`
+}

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { confirmTake, dismissPreTakeCheck } from '#core/capture/capture-actions.js'
+import { SPACING } from '#styles/spacing.js'
+import { Dialog } from '#views/components/common/dialog.jsx'
+import { Icon } from '#views/components/common/icon.jsx'
+import { Text } from '#views/components/common/text.jsx'
+
+function Finding ({ finding }) {
+  return (
+    <View style={styles.finding}>
+      <Icon name={finding.isBlocking ? 'lock' : 'warning'} size={18} color={finding.isBlocking ? 'error' : 'warning'} />
+      <Text variant={finding.isBlocking ? 'detailBold' : 'detail'} style={styles.message}>{finding.message}</Text>
+    </View>
+  )
+}
+
+export function PreTakeDialog () {
+  const dispatch = useDispatch()
+  const preTakeCheck = useSelector((state) => state.capture.preTakeCheck)
+  if (preTakeCheck === null) return null
+
+  const { isBlocked, findings } = preTakeCheck
+  const sortedFindings = [...findings].sort((first, second) => second.isBlocking - first.isBlocking)
+  const dismiss = () => dispatch(dismissPreTakeCheck())
+  const actions = isBlocked
+    ? [{ label: 'OK', variant: 'strong', onPress: dismiss }]
+    : [{ label: 'Cancel', onPress: dismiss }, { label: 'Record anyway', variant: 'primary', onPress: () => dispatch(confirmTake()) }]
+
+  return (
+    <Dialog title={isBlocked ? 'Can’t record yet' : 'Before you record'} actions={actions} onClose={dismiss}>
+      {sortedFindings.map((finding) => <Finding key={finding.key} finding={finding} />)}
+    </Dialog>
+  )
+}
+
+const styles = StyleSheet.create({
+  finding: { flexDirection: 'row', gap: SPACING.md },
+  message: { flex: 1 }
+})

@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native'
+
+import { CONTROL_LABELS, formatControlValue } from '#core/camera/control-format.js'
+import { SPACING } from '#styles/spacing.js'
+import { RULER_CONTROL_NAMES, formatOptions, getAppliedValue } from '#views/components/capture/control-values.js'
+import { Notice } from '#views/components/common/notice.jsx'
+import { Row } from '#views/components/common/row.jsx'
+import { Section } from '#views/components/common/section.jsx'
+import { SyncDetails } from '#views/components/rig/sync-details.jsx'
+import { formatResolution } from '#views/format/camera-format.js'
+import { formatSize, formatNumber, formatPercent } from '#views/format/number-format.js'
+import { THERMAL_WORDS } from '#views/format/status-words.js'
+import { joinDetails } from '#views/format/text-format.js'
+
+const METHOD_LABELS = { software: 'Software', genlock: 'Genlock', none: 'None' }
+
+const PHASE_WORDS = {
+  aligned: { label: 'Aligned', color: 'success' },
+  aligning: { label: 'Aligning', color: 'warning' },
+  unresponsive: { label: 'Not aligned', color: 'error', description: 'The sensor ignores timing requests. Its frames still carry their measured times.' },
+  noData: { label: 'No data', color: 'textSecondary' }
+}
+
+const CAMERA_WORDS = {
+  off: { label: 'Off', color: 'textSecondary' },
+  starting: { label: 'Starting', color: 'textSecondary' },
+  running: { label: 'Ready', color: 'textSecondary' },
+  interrupted: { label: 'Paused', color: 'error' },
+  failed: { label: 'Stopped', color: 'error' }
+}
+
+function ShutterRow ({ member }) {
+  const { label, color, description } = PHASE_WORDS[member.phaseStatus]
+  return <Row label='Shutter phase' value={joinDetails([label, member.syncMethod !== 'none' && METHOD_LABELS[member.syncMethod]])} valueColor={color} description={description} />
+}
+
+function CameraSection ({ member }) {
+  const { applied } = member
+  const isRecording = member.takeStatus === 'recording'
+  const status = isRecording ? { label: 'Recording', color: 'accent' } : CAMERA_WORDS[member.cameraStatus]
+  return (
+    <Section title='Camera'>
+      {member.status !== 'lost' && <Row label='Status' value={status.label} valueColor={status.color} />}
+      {isRecording && <Row label='Dropped frames' value={formatNumber(member.droppedFrameCount)} valueColor={member.droppedFrameCount > 0 ? 'warning' : 'textSecondary'} />}
+      {applied && <Row label='Format' value={joinDetails([formatResolution(applied), formatControlValue('fps', applied.fps)])} />}
+      {applied && <Row label='Options' value={formatOptions(applied)} />}
+      {RULER_CONTROL_NAMES.map((name) => <Row key={name} label={CONTROL_LABELS[name]} value={formatControlValue(name, getAppliedValue(applied, name))} />)}
+    </Section>
+  )
+}
+
+// `member` is an entry of `rig.members`.
+export function MemberDetails ({ member }) {
+  const { device } = member
+  const thermal = THERMAL_WORDS[device.thermal]
+  return (
+    <View style={styles.details}>
+      {member.status === 'lost' && <Notice tone='error' title='Lost' message='A take in progress continues on that phone, and it reconnects by itself. These values are the last that it sent.' />}
+      {member.isLeader
+        ? <Section title='Sync'><Row label='Clock' value='Reference' description='Every other phone is measured against this one.' /><ShutterRow member={member} /></Section>
+        : <SyncDetails sync={member.sync}><ShutterRow member={member} /></SyncDetails>}
+      <Section title='Phone'>
+        <Row label='Model' value={joinDetails([device.model, device.hasDepth ? 'LiDAR' : 'No depth'])} />
+        <Row label='Battery' value={formatPercent(device.batteryPct)} />
+        <Row label='Free storage' value={formatSize(device.freeBytes)} />
+        <Row label='Temperature' value={thermal.label} valueColor={thermal.color} />
+      </Section>
+      <CameraSection member={member} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  details: { gap: SPACING.base }
+})

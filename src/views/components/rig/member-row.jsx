@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native'
+
+import { SPACING } from '#styles/spacing.js'
+import { Badge } from '#views/components/common/badge.jsx'
+import { Icon } from '#views/components/common/icon.jsx'
+import { Text } from '#views/components/common/text.jsx'
+import { Touchable } from '#views/components/common/touchable.jsx'
+import { getMemberProblem } from '#views/components/rig/member-status.js'
+import { formatSize, formatPercent } from '#views/format/number-format.js'
+import { SYNC_BADGES, THERMAL_WORDS } from '#views/format/status-words.js'
+import { joinDetails, joinSpoken } from '#views/format/text-format.js'
+import { formatOffset } from '#views/format/time-format.js'
+import { useTimeUnit } from '#views/hooks/use-time-unit.js'
+
+export function MemberRow ({ member, isRigRecording, onPress }) {
+  const timeUnit = useTimeUnit()
+  const { device, sync, isLeader } = member
+  const isLost = member.status === 'lost'
+  const thermal = THERMAL_WORDS[device.thermal]
+  const problem = getMemberProblem(member, isRigRecording)
+  const roleBadge = isLeader ? { label: 'Leader' } : SYNC_BADGES[sync.badge]
+  const badge = isLost ? problem : roleBadge
+  const problemText = isLost || problem === thermal ? null : problem?.label
+  const offsetText = isLeader || isLost || sync.clockOffsetUs === null ? null : formatOffset(sync.clockOffsetUs, timeUnit)
+  const modelText = joinDetails([device.model, device.hasDepth ? 'LiDAR' : 'No depth'])
+  const conditionText = joinDetails([`${isLost ? 'Last seen with' : 'Battery'} ${formatPercent(device.batteryPct)}`, formatSize(device.freeBytes)])
+
+  return (
+    <Touchable
+      accessibilityLabel={device.displayName}
+      aria-valuetext={joinSpoken([badge.label, offsetText, problemText, modelText, conditionText, thermal.label])}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <View style={styles.line}>
+        <Text variant='bodyBold' style={styles.text}>{device.displayName}</Text>
+        {offsetText !== null && <Text variant='detail' color='textSecondary'>{offsetText}</Text>}
+        <Badge {...badge} />
+      </View>
+      <View style={styles.line}>
+        <View style={styles.text}>
+          <Text variant='detail' color='textSecondary'>{modelText}</Text>
+          <Text variant='detail' color='textSecondary'>{conditionText} · <Text variant='detail' color={thermal.color}>{thermal.label}</Text></Text>
+          {Boolean(problemText) && <Text variant='detail' color={problem.color}>{problemText}</Text>}
+        </View>
+        <Icon name='chevronRight' size={14} color='textSecondary' />
+      </View>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { gap: SPACING.xxs, paddingVertical: SPACING.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  text: { flex: 1 }
+})

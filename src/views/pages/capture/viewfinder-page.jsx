@@ -1,0 +1,80 @@
+// The viewfinder of Solo, the leader and a follower. PreviewStage has the same position in the tree in every layout,
+// so that rotating the phone or opening the control sheet never remounts the camera preview.
+
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useSelector } from 'react-redux'
+
+import { useTheme } from '#styles/theme-context.js'
+import { ControlSheet } from '#views/components/capture/control-sheet.jsx'
+import { FormatLine } from '#views/components/capture/format-line.jsx'
+import { InfoRail } from '#views/components/capture/info-rail.jsx'
+import { PreTakeDialog } from '#views/components/capture/pre-take-dialog.jsx'
+import { PreviewStage } from '#views/components/capture/preview-stage.jsx'
+import { SyncPanel } from '#views/components/capture/sync-panel.jsx'
+import { SavedTakeMessage, StillMessage } from '#views/components/capture/take-messages.jsx'
+import { TransportBar } from '#views/components/capture/transport-bar.jsx'
+import { ValueBar } from '#views/components/capture/value-bar.jsx'
+import { ViewfinderHeader } from '#views/components/capture/viewfinder-header.jsx'
+import { WarningBanner } from '#views/components/capture/warning-banner.jsx'
+import { FollowerStatus } from '#views/components/rig/follower-status.jsx'
+import { JoinRequestMessage } from '#views/components/rig/join-requests.jsx'
+import { PhoneStrip } from '#views/components/rig/phone-strip.jsx'
+import { RigSheet } from '#views/components/rig/rig-sheet.jsx'
+
+function Viewfinder ({ mode }) {
+  const theme = useTheme()
+  const insets = useSafeAreaInsets()
+  const frame = useSafeAreaFrame()
+  // The control that the sheet shows, or null while it is closed.
+  const [controlName, setControlName] = useState(null)
+  // The `initialDeviceId` of RigSheet in an object, or null while it is closed.
+  const [rigSheet, setRigSheet] = useState(null)
+
+  const isLandscape = frame.width > frame.height
+  const isFollower = mode === 'follower'
+  const isSheetOpen = controlName !== null
+  const hasInfoRail = isLandscape && !isSheetOpen
+  const selectControl = isFollower ? undefined : setControlName
+  const openRigSheet = (initialDeviceId = null) => setRigSheet({ initialDeviceId })
+  const safeAreaStyle = { paddingTop: insets.top, paddingRight: insets.right, paddingBottom: insets.bottom, paddingLeft: insets.left }
+
+  return (
+    <View style={[styles.fill, isLandscape && styles.landscape, safeAreaStyle, { backgroundColor: theme.surface }]}>
+      {hasInfoRail && <InfoRail onSelectControl={selectControl} onOpenSync={openRigSheet} />}
+      <View style={styles.fill}>
+        {!hasInfoRail && <ViewfinderHeader />}
+        {!hasInfoRail && <SyncPanel onPress={openRigSheet} />}
+        <PreviewStage isLandscape={isLandscape} banner={<WarningBanner />}>
+          <SavedTakeMessage />
+          <StillMessage />
+          <JoinRequestMessage onPress={openRigSheet} />
+        </PreviewStage>
+        {mode === 'leader' && !isSheetOpen && <PhoneStrip onSelect={openRigSheet} />}
+        {!isLandscape && !isSheetOpen && (
+          <>
+            <ValueBar onSelect={selectControl} />
+            <FormatLine onSelect={selectControl} />
+          </>
+        )}
+        {isFollower && <FollowerStatus />}
+      </View>
+      {!isFollower && !isSheetOpen && <TransportBar isVertical={isLandscape} onOpenControls={() => setControlName('iso')} />}
+      {isSheetOpen && <ControlSheet controlName={controlName} isLandscape={isLandscape} onSelect={setControlName} onClose={() => setControlName(null)} />}
+      {rigSheet !== null && <RigSheet {...rigSheet} onClose={() => setRigSheet(null)} />}
+      <PreTakeDialog />
+    </View>
+  )
+}
+
+// The route outlives its mode by one render.
+export function ViewfinderPage () {
+  const mode = useSelector((state) => state.capture.mode)
+  return mode === null ? null : <Viewfinder mode={mode} />
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  landscape: { flexDirection: 'row' }
+})

@@ -24,19 +24,21 @@ export function createTcpListener (net, { host, onSocket }) {
     server = null
   }
 
+  function releasePort () {
+    closeServer()
+    port = null
+  }
+
   return {
     listen: () => enqueueTask(async () => {
-      closeServer()
+      releasePort()
       server = await openServer(ANY_FREE_PORT)
       port = server.address().port
       return { port }
     }),
 
     stopListening () {
-      enqueueTask(() => {
-        closeServer()
-        port = null
-      })
+      enqueueTask(releasePort)
     },
 
     handleAppStateChange (appState) {

@@ -7,6 +7,7 @@ import { MIN_SHUTTER_S } from './camera-controls.js'
 
 const CONFIGURE_DELAY_MS = 150
 const CONTROL_DELAY_MS = 30
+const CONTROL_TIMEOUT_MS = 1000
 const SHUTTER_LAG_MS = 60
 const PHOTO_PROCESSING_MS = 120
 const BATCH_INTERVAL_NS = 100 * NS_PER_MS
@@ -55,6 +56,9 @@ export function createCamera ({ appProcess, captureSession, controls, model, cli
     return configuration
   }
 
+  // A frame confirms each control, and an interrupted camera delivers none.
+  const waitForControl = () => appProcess.waitMs(captureSession.isRunning() ? CONTROL_DELAY_MS : CONTROL_TIMEOUT_MS)
+
   async function getCapabilities () {
     const { width, height } = clip.camera
     const formats = model.formats.map(({ maxFps, supportsDepth, supportsLog }) => ({ width, height, maxFps, supportsDepth, supportsLog }))
@@ -75,7 +79,6 @@ export function createCamera ({ appProcess, captureSession, controls, model, cli
     await appProcess.waitMs(CONFIGURE_DELAY_MS)
     const configuration = selectConfiguration({ model, clip, request })
     captureSession.start(configuration)
-    if (conditions.appState === 'background') captureSession.interrupt('background')
     return { ...configuration }
   }
 
@@ -92,7 +95,7 @@ export function createCamera ({ appProcess, captureSession, controls, model, cli
       assertInRange('iso', exposure.iso, minIso, maxIso)
       assertInRange('shutterS', exposure.shutterS, minShutterS, maxShutterS)
     }
-    await appProcess.waitMs(CONTROL_DELAY_MS)
+    await waitForControl()
     controls.setExposure(exposure)
     captureSession.sensor.setCustomShutter(exposure && exposure.shutterS * NS_PER_S)
   }
@@ -100,7 +103,7 @@ export function createCamera ({ appProcess, captureSession, controls, model, cli
   async function setExposureBias (evBias) {
     const { minEvBias, maxEvBias } = requireConfiguration('setExposureBias')
     assertInRange('evBias', evBias, minEvBias, maxEvBias)
-    await appProcess.waitMs(CONTROL_DELAY_MS)
+    await waitForControl()
     controls.setExposureBias(evBias)
   }
 
@@ -110,14 +113,14 @@ export function createCamera ({ appProcess, captureSession, controls, model, cli
       assertInRange('wbK', whiteBalance.wbK, 1)
       assertInRange('tint', whiteBalance.tint)
     }
-    await appProcess.waitMs(CONTROL_DELAY_MS)
+    await waitForControl()
     controls.setWhiteBalance(whiteBalance)
   }
 
   async function setFocus (lensPosition) {
     requireConfiguration('setFocus')
     if (lensPosition !== null) assertInRange('lensPosition', lensPosition, 0, 1)
-    await appProcess.waitMs(CONTROL_DELAY_MS)
+    await waitForControl()
     controls.setFocus(lensPosition)
   }
 

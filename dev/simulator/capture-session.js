@@ -16,6 +16,7 @@ export function createCaptureSession ({ scheduler, hostClock, appProcess, contro
   let sensorFrameIndex = 0
 
   const isRunning = () => configuration !== null && interruptionReason === null
+  const reportInterruption = (reason) => interruptionEvent.emit({ isInterrupted: reason !== null, reason })
 
   function consumeFault (name) {
     if (faults[name] === 0) return false
@@ -38,6 +39,7 @@ export function createCaptureSession ({ scheduler, hostClock, appProcess, contro
     controls.resetToAuto(configuration.fps)
     sensor.setCustomShutter(null)
     if (isRunning()) sensor.start(configuration.fps)
+    else reportInterruption(interruptionReason)
   }
 
   // `reason` becomes the `endReason` of a running take.
@@ -47,23 +49,27 @@ export function createCaptureSession ({ scheduler, hostClock, appProcess, contro
     stopEmitter.emit(reason)
   }
 
+  function fail () {
+    if (configuration === null) return
+    stop()
+    reportInterruption('error')
+  }
+
+  // An interruption that begins while the camera is off is reported when the camera starts.
   function interrupt (reason) {
-    if (configuration === null || interruptionReason === reason) return
-    if (reason === 'error') {
-      stop(reason)
-    } else {
-      interruptionReason = reason
-      sensor.stop()
-      stopEmitter.emit(reason)
-    }
-    interruptionEvent.emit({ isInterrupted: true, reason })
+    if (reason === 'error') return fail()
+    if (reason === interruptionReason) return
+    interruptionReason = reason
+    sensor.stop()
+    stopEmitter.emit(reason)
+    if (configuration !== null) reportInterruption(reason)
   }
 
   function resume () {
     if (interruptionReason === null) return
     interruptionReason = null
     if (isRunning()) sensor.start(configuration.fps)
-    interruptionEvent.emit({ isInterrupted: false, reason: null })
+    reportInterruption(null)
   }
 
   appProcess.onQuit(() => {

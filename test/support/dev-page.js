@@ -38,17 +38,35 @@ async function startDevServer () {
   return { origin, dataDirectory, stop }
 }
 
+// Matches the timer from `minimumS` to 59 s, so that a slow machine cannot miss it.
+function createTimerPattern (minimumS) {
+  const secondTexts = Array.from({ length: 60 - minimumS }, (_, index) => String(minimumS + index).padStart(2, '0'))
+  return new RegExp(`^00:00:(${secondTexts.join('|')})$`)
+}
+
 function createPhoneHandle ({ page, dataDirectory, phoneNumber }) {
   const panel = page.getByRole('region', { name: `Phone ${phoneNumber}`, exact: true })
   const screen = panel.frameLocator('iframe')
   const phoneDirectory = join(dataDirectory, `phone-${phoneNumber}`)
   const sessionsDirectory = join(phoneDirectory, 'Documents', 'Sessions')
 
+  // A string `name` is a whole accessible name. Of several matches the last is on top.
+  const getControl = (name) => screen.getByRole('button', { name, exact: true }).last()
+  const tap = (name) => getControl(name).click()
+
   return {
-    panel,
     screen,
     phoneDirectory,
-    tap: (name) => screen.getByRole('button', { name }).last().click(),
+    tap,
+    waitForControl: (name) => getControl(name).waitFor(),
+    getControlName: (name) => getControl(name).getAttribute('aria-label'),
+    async openSession (name) {
+      await tap('Sessions')
+      await tap(new RegExp(`^${name},`))
+    },
+    type: (label, text) => screen.getByRole('textbox', { name: label }).fill(text),
+    waitForRecordedSeconds: (minimumS) => screen.getByRole('timer').getByText(createTimerPattern(minimumS)).waitFor(),
+    pressSwitch: (name) => panel.getByRole('button', { name }).click(),
     waitForText: (text) => screen.getByText(text).filter({ visible: true }).first().waitFor(),
     readPackages: () => readdirSync(sessionsDirectory).map((name) => readPackage(join(sessionsDirectory, name)))
   }

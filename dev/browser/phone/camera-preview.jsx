@@ -3,12 +3,11 @@
 import { useEffect, useRef } from 'react'
 import { useWindowDimensions } from 'react-native'
 
-import { clamp } from '#core/common/math.js'
-
 import { LetterboxedCanvas } from './letterboxed-canvas.jsx'
 import { paintFrame } from './paint-frame.js'
 
 const DISPLAY_GAMMA = 2.2
+const MIN_VISIBLE_EV = 0.3
 const MAX_BLUR_PX = 12
 const IN_FOCUS_RANGE = 0.05
 
@@ -19,9 +18,14 @@ function getCastColor ({ wbK, sceneWbK, tint }) {
   return `rgb(${gains.map((gain) => Math.round(255 * gain / Math.max(...gains))).join(' ')})`
 }
 
+// Effects that change nothing are left out, because each one is slow without a GPU.
 function getFilter ({ brightnessEv, focus, sceneFocus, logProfile }) {
-  const blurPx = MAX_BLUR_PX * clamp(Math.abs(focus - sceneFocus) - IN_FOCUS_RANGE, 0, 1)
-  return `brightness(${2 ** (brightnessEv / DISPLAY_GAMMA)}) blur(${blurPx}px) ${logProfile ? 'contrast(0.62) saturate(0.7)' : ''}`
+  const blurPx = MAX_BLUR_PX * (Math.abs(focus - sceneFocus) - IN_FOCUS_RANGE)
+  return [
+    Math.abs(brightnessEv) > MIN_VISIBLE_EV && `brightness(${2 ** (brightnessEv / DISPLAY_GAMMA)})`,
+    blurPx > 0 && `blur(${blurPx}px)`,
+    logProfile && 'contrast(0.62) saturate(0.7)'
+  ].filter(Boolean).join(' ')
 }
 
 export function createCameraPreview ({ footage, getPreviewState }) {
@@ -32,14 +36,18 @@ export function createCameraPreview ({ footage, getPreviewState }) {
 
     useEffect(() => {
       const canvas = canvasRef.current
-      let paintedFrameIndex = null
+      let paintedKey = null
       let animationFrameId = requestAnimationFrame(function updateCanvas () {
         animationFrameId = requestAnimationFrame(updateCanvas)
         const state = getPreviewState()
-        if (state === null || state.clipFrameIndex === paintedFrameIndex) return
-        paintedFrameIndex = state.clipFrameIndex
-        paintFrame(canvas, { footage, frameIndex: state.clipFrameIndex, isLandscape, castColor: getCastColor(state) })
+        if (state === null) return
         canvas.style.filter = getFilter(state)
+
+        const frameIndex = state.clipFrameIndex % footage.frames.length
+        const castColor = getCastColor(state)
+        const key = `${frameIndex} ${castColor}`
+        if (key !== paintedKey) paintFrame(canvas, { footage, frameIndex, isLandscape, castColor })
+        paintedKey = key
       })
       return () => cancelAnimationFrame(animationFrameId)
     }, [isLandscape])

@@ -2,7 +2,7 @@
 // the text is an offset in the file. The `buffer` package does this one character at a time, which
 // takes seconds for a long frame index on an engine without a JIT.
 
-const MAX_ARGUMENT_COUNT = 8192
+const MAX_ARGUMENT_COUNT = 2048
 
 export function decodeLatin1 (bytes) {
   const parts = []

@@ -1,14 +1,16 @@
 // Finds frame boundaries in HEVC media by its length-prefixed NAL units (ITU-T H.265, 7.3.1 and 7.4.2).
 // Only unit headers and last bytes are read.
 
+import { BOX_HEADER_BYTES } from '#core/movie/boxes.js'
+
 const NAL_HEADER_BYTES = 2
 const LAST_NON_IRAP_TYPE = 9
 const FIRST_IRAP_TYPE = 16
 const LAST_IRAP_TYPE = 21
 // Parameter sets, the access unit delimiter and prefix SEI.
 const PREFIX_TYPES = [32, 33, 34, 35, 39]
-// End of sequence, end of bitstream, filler and suffix SEI.
-const SUFFIX_TYPES = [36, 37, 38, 40]
+// End of sequence, end of bitstream, filler, suffix SEI, and the two that carry Dolby Vision metadata.
+const SUFFIX_TYPES = [36, 37, 38, 40, 62, 63]
 const MAX_UNINDEXED_FRAME_COUNT = 1e5
 
 // Returns the unit at `offset`, or null when no valid header is there.
@@ -26,7 +28,7 @@ async function readNalUnit (reader, offset, nalLengthBytes) {
   const hasTemporalId = (secondByte & 7) !== 0
   if (sizeBytes < NAL_HEADER_BYTES || layerId !== 0 || !hasTemporalId || !(isSlice || isPrefix || SUFFIX_TYPES.includes(type))) return null
 
-  // No unit ends with a zero byte, so one that does reaches into a zero-filled tail.
+  // A conforming unit never ends with a zero byte, so one that does reaches into a zero-filled tail.
   const endOffset = offset + nalLengthBytes + sizeBytes
   const [lastByte] = await reader.readBytes(endOffset - 1, 1)
   return { isSlice, isSync, isPrefix, isFirstSlice: isSlice && sliceByte >= 0x80, endOffset, isComplete: lastByte > 0 }
@@ -34,11 +36,13 @@ async function readNalUnit (reader, offset, nalLengthBytes) {
 
 // Returns the slice count of an indexed sample, or 0 when its bytes are not the frame that the index describes.
 export async function countIntactSlices (reader, { offset, sizeBytes, isSync }, nalLengthBytes) {
+  // An encoder may pad a sample with zeros. They are no zero-filled tail when a box header follows.
+  const isFollowedByData = (await reader.readBytes(offset + sizeBytes, BOX_HEADER_BYTES)).some((byte) => byte !== 0)
   let sliceCount = 0
   let unitOffset = offset
   while (unitOffset < offset + sizeBytes) {
     const unit = await readNalUnit(reader, unitOffset, nalLengthBytes)
-    if (!unit?.isComplete || (unit.isSlice && isSync && !unit.isSync)) return 0
+    if (unit === null || !(unit.isComplete || isFollowedByData) || (unit.isSlice && isSync && !unit.isSync)) return 0
     if (unit.isSlice) sliceCount++
     unitOffset = unit.endOffset
   }

@@ -49,10 +49,12 @@ async function readFragments (reader, movieBox, onProgress) {
   }
 
   // A zero-filled tail can begin inside a box whose size is valid. It then spoils the last sample.
-  const countLastSlices = ({ samples: { lastSample } }) => lastSample ? countIntactSlices(reader, lastSample, track.nalLengthBytes) : Infinity
-  if (fragments.length > 0 && await countLastSlices(fragments[fragments.length - 1]) === 0) fragments.pop()
-  if (fragments.length === 0) throw new MovieError(`the samples of the moov box at offset ${movieBox.offset} are incomplete`)
-  return { track, fragments, lastSliceCount: await countLastSlices(fragments[fragments.length - 1]) || Infinity }
+  for (; fragments.length > 0; fragments.pop()) {
+    const { lastSample } = fragments[fragments.length - 1].samples
+    const lastSliceCount = lastSample ? await countIntactSlices(reader, lastSample, track.nalLengthBytes) : Infinity
+    if (lastSliceCount > 0) return { track, fragments, lastSliceCount }
+  }
+  throw new MovieError(`the samples of the moov box at offset ${movieBox.offset} are incomplete`)
 }
 
 // Finalization extends the first mdat over the fragments and renames their moov to hoov before the new

@@ -42,9 +42,10 @@ export function createPackageStore ({ fileSystem, dispatch }) {
   const toEntry = (directoryName, session) => createSessionEntry({ fileSystem, directory: getDirectory(directoryName), directoryName, session })
   const isAbandoned = (directoryName, session) => session.state === 'recording' && !recordingNames.has(directoryName)
 
+  // The list must load on a full disk, so that takes can be deleted. The exclusion is tried again at each call.
   async function prepareSessionsDirectory () {
-    await fileSystem.makeDirectory(sessionsDirectory)
-    await fileSystem.excludeFromBackup(sessionsDirectory)
+    if (await fileSystem.stat(sessionsDirectory) === null) await fileSystem.makeDirectory(sessionsDirectory)
+    await fileSystem.excludeFromBackup(sessionsDirectory).catch(() => {})
   }
 
   function createPackage (session) {

@@ -51,6 +51,10 @@ const sessionsSlice = createSlice({
     listLoaded (state, { payload: entries }) {
       state.status = 'ready'
       state.errorMessage = null
+      // A package that is copied back under the name of a deleted one must not inherit its operation.
+      for (const directoryName of Object.keys(state.operations)) {
+        if (!Object.hasOwn(state.entries, directoryName)) delete state.operations[directoryName]
+      }
       state.entries = Object.fromEntries(entries.map((entry) => [entry.directoryName, entry]))
     },
     listFailed (state, { payload: errorMessage }) {

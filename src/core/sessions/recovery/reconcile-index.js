@@ -75,7 +75,7 @@ export async function reconcileIndex ({ fileSystem, path, sizeBytes, session, sc
   // Lines may be missing before `frame` only within whole fragments, and only if its time leaves room for them.
   function isUsable (frame) {
     if (frame === null || frame.index < result.frameCount || frame.index >= maxFrameCount) return false
-    if (frame.index >= wholeFrameCount && !Number.isFinite(frame.hostTimeNs)) return false
+    if (frame.index >= wholeFrameCount && ![frame, result.firstFrame ?? frame].every(({ hostTimeNs }) => Number.isFinite(hostTimeNs))) return false
     if (frame.index === result.frameCount) return anchor === null || frame.rigTimeNs > anchor.rigTimeNs
     if (frame.index > wholeFrameCount) return false
     return anchor === null || frame.rigTimeNs > anchor.rigTimeNs + getMovieTimeNs(frame.index - 1) - getMovieTimeNs(anchor.index)

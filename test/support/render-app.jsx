@@ -55,6 +55,12 @@ export function createAppWorld (options = {}) {
     return promise
   }
 
+  // For a change from outside the app, such as a fault, that reaches the screen at once.
+  async function perform (runChange) {
+    await act(async () => runChange())
+    await advanceTime(0)
+  }
+
   // Retries a getBy… query in virtual time. On timeout, the query's own error describes the screen.
   async function findElement (queryElements, getElement, waitOptions) {
     await waitUntil(() => queryElements().length > 0, waitOptions).catch(getElement)
@@ -62,7 +68,7 @@ export function createAppWorld (options = {}) {
   }
 
   async function mountApp (testId, phone, launchCount) {
-    const platform = { ...phone.platform, CameraPreview, VideoPlayer }
+    const platform = { CameraPreview, VideoPlayer, ...phone.platform }
     appsByTestId.set(testId, <App key={launchCount} store={phone.store} platform={platform} initialMetrics={SAFE_AREA_METRICS} />)
     tree.rerender(<View>{[...appsByTestId].map(([id, app]) => <View key={id} testID={id}>{app}</View>)}</View>)
     await advanceTime(0)
@@ -76,6 +82,8 @@ export function createAppWorld (options = {}) {
 
     return {
       screen,
+      getState: () => phone.store.getState(),
+      dispatch: async (action) => runUntilSettled((await act(async () => ({ result: phone.store.dispatch(action) }))).result),
       findByRole,
       findByText: (text, waitOptions) => findElement(() => screen.queryAllByText(text), () => screen.getByText(text), waitOptions),
       findByLabel: (label, waitOptions) => findElement(() => screen.queryAllByLabelText(label), () => screen.getByLabelText(label), waitOptions),
@@ -106,5 +114,5 @@ export function createAppWorld (options = {}) {
     return Object.assign(phone, createPhoneScreen(testId, phone))
   }
 
-  return { ...world, addPhone, advanceTime, waitUntil, runUntilSettled }
+  return { ...world, addPhone, advanceTime, waitUntil, runUntilSettled, perform }
 }

@@ -5,14 +5,9 @@ import { resolve } from 'node:path'
 
 import { createNodeFileSystem } from '#cli/node-file-system.js'
 import { getErrorMessage } from '#core/sessions/package-error.js'
-import { verifyPackage } from '#core/sessions/verify-package.js'
 
-// Prints each defect. Returns true when there is none.
-export async function printVerification ({ fileSystem, directory }) {
-  const { frameCount, fileCount, defects } = await verifyPackage({ fileSystem, directory })
-  for (const { code, file, message } of defects) console.log(`${file ?? '…'}: ${message} [${code}]`)
-  console.log(defects.length === 0 ? `OK: ${frameCount} frames, ${fileCount} files in ${directory}` : `FAILED: ${directory} has defects`)
-  return defects.length === 0
+export function printDefects (defects) {
+  for (const { code, file, message } of defects) console.log(`  ${file === null ? '' : `${file}: `}${message} [${code}]`)
 }
 
 // Calls `processPackage({ fileSystem, directory })` for each argument; it resolves with false on failure.

@@ -1,13 +1,7 @@
 // What a recovery changes in session.json. Entries of other devices stay as they are.
 
-import { v5 as createNameBasedUuid } from 'uuid'
-
-import { encodeLatin1 } from '#core/movie/bytes.js'
-import { TRACK_CODECS, getTrackFile } from '#core/sessions/package-layout.js'
-
-const EMPTY_SYNC_REPORT_ENTRY = {
-  badge: 'noData', clockOffsetUs: null, offsetBoundUs: null, jitterUs: null, phaseErrorUs: null, lateCommands: [], syncMethods: []
-}
+import { TRACK_CODECS } from '#core/sessions/package-layout.js'
+import { createSyncReportEntry, createTrack } from '#core/sessions/session-records.js'
 
 function addStopReason (session) {
   const stopReason = session.stopReason ?? 'crash'
@@ -15,20 +9,17 @@ function addStopReason (session) {
   return { ...session, stopReason, devices }
 }
 
-// A track is listed when it has frames. One that the session lacks gets an id that every attempt repeats.
+// A track is listed when it has frames.
 function updateTracks ({ id: sessionId, deviceId, tracks }, trackCounts) {
   const isListed = (kind) => tracks.some((track) => track.deviceId === deviceId && track.kind === kind)
-  const createTrack = (kind) => {
-    const file = getTrackFile(deviceId, kind)
-    return { id: createNameBasedUuid(encodeLatin1(file), sessionId), sessionId, deviceId, kind, file, frameCount: 0, codec: TRACK_CODECS[kind] }
-  }
-  return [...tracks, ...Object.keys(TRACK_CODECS).filter((kind) => !isListed(kind)).map(createTrack)]
+  const unlistedTracks = Object.keys(TRACK_CODECS).filter((kind) => !isListed(kind)).map((kind) => createTrack({ sessionId, deviceId, kind, frameCount: 0 }))
+  return [...tracks, ...unlistedTracks]
     .map((track) => track.deviceId === deviceId ? { ...track, frameCount: trackCounts[track.kind] } : track)
     .filter((track) => track.deviceId !== deviceId || track.frameCount > 0)
 }
 
 function updateSyncReport ({ deviceId, syncReport }, frameFigures) {
-  const entries = syncReport.some((entry) => entry.deviceId === deviceId) ? syncReport : [{ deviceId, ...EMPTY_SYNC_REPORT_ENTRY }, ...syncReport]
+  const entries = syncReport.some((entry) => entry.deviceId === deviceId) ? syncReport : [createSyncReportEntry(deviceId), ...syncReport]
   return entries.map((entry) => entry.deviceId === deviceId ? { ...entry, ...frameFigures } : entry)
 }
 

@@ -106,6 +106,7 @@ export function createLocalCapture ({ platform, sessionLibrary, deviceMonitor, g
     // Called four times a second with the current status.
     update (status) {
       cameraController.update()
+      genlockController.update()
       takes[0]?.update(status)
     },
 

@@ -1,19 +1,23 @@
 // Follows the genlock accessory whenever that is safe. Following can stop the camera, so it never starts during a take.
-// After a loss or a mismatch the camera goes back to software alignment.
+// After a loss or a mismatch the camera goes back to software alignment. A lost signal is tried again every 5 s.
 
+import { NS_PER_S } from '#core/common/units.js'
+
+const RETRY_DELAY_NS = 5 * NS_PER_S
 const FOLLOWING_STATUSES = ['calibrating', 'locked']
 const FAULT_STATUSES = ['signalLost', 'signalMismatch']
 
-export function createGenlockController ({ platform: { genlock }, cameraController, raiseWarning }) {
+export function createGenlockController ({ platform: { genlock, clock }, cameraController, raiseWarning }) {
   let status = genlock.getStatus()
   let faultStatus = null
   let followedFormat = null
   let mismatchedFps = null
+  let retryAtNs = -Infinity
 
   function canFollow () {
     const format = cameraController.getFormat()
     return genlock.getStatus() === 'ready' && cameraController.getStatus() === 'running' && !cameraController.isLocked() &&
-      format !== followedFormat && format.fps !== mismatchedFps
+      format !== followedFormat && format.fps !== mismatchedFps && clock.getHostTimeNs() >= retryAtNs
   }
 
   async function follow () {
@@ -50,6 +54,7 @@ export function createGenlockController ({ platform: { genlock }, cameraControll
     status = nextStatus
     if (status !== 'ready') faultStatus = FAULT_STATUSES.includes(status) ? status : null
     if (status === 'notConnected') mismatchedFps = null
+    if (status === 'signalLost') retryAtNs = clock.getHostTimeNs() + RETRY_DELAY_NS
 
     if (status === 'signalMismatch') {
       handleMismatch()
@@ -63,6 +68,7 @@ export function createGenlockController ({ platform: { genlock }, cameraControll
   const subscriptions = [genlock.onChange(handleStatus), cameraController.onIdle(followIfReady)]
 
   return {
+    update: followIfReady,
     isFollowing: () => FOLLOWING_STATUSES.includes(status),
     isLocked: () => status === 'locked',
     // The fault that ended following, which the accessory's own status no longer shows; or null.

@@ -6,9 +6,8 @@ import { toMemberReadout } from '#core/capture/phone-views.js'
 import { createId } from '#core/common/ids.js'
 
 import { createAdmission } from './admission.js'
-import { STATUS_INTERVAL_NS } from './protocol.js'
+import { PROTOCOL_VERSION, STATUS_INTERVAL_NS } from './protocol.js'
 import { rigChanged } from './rig-slice.js'
-import { startRigListener } from './rig-listener.js'
 import { createRoster } from './roster.js'
 
 function getRigState (takeStatus, phoneCount) {
@@ -18,9 +17,9 @@ function getRigState (takeStatus, phoneCount) {
 
 export async function openLeaderMode (services, rigName) {
   const { platform, dispatch, publishReadouts } = services
-  const { clock, rigTransport } = platform
+  const { clock, rigTransport, rigDiscovery } = platform
   const rig = { id: createId(platform.device), name: rigName }
-  const stopRigListener = await startRigListener(platform, rig)
+  const { port } = await rigTransport.listen()
   const roster = createRoster({ ...services, rigName, getCoordinator: () => coordinator })
   const coordinator = createCoordinator({ services, rig, roster })
   const admission = createAdmission({ platform, rigId: rig.id, roster, publishReadouts })
@@ -80,9 +79,12 @@ export async function openLeaderMode (services, rigName) {
     for (const { id } of roster.getMembers()) roster.removeMember(id, 'closed')
     admission.close()
     subscriptions.forEach((unsubscribe) => unsubscribe())
-    await Promise.all([stopRigListener(), coordinator.close()])
+    rigDiscovery.stopAdvertising()
+    rigTransport.stopListening()
+    await coordinator.close()
   }
 
+  rigDiscovery.advertise({ rigId: rig.id, rigName, port, protocolVersion: PROTOCOL_VERSION })
   dispatch(rigChanged({ ...rig, joinCode: admission.joinCode, openErrorMessage: null }))
 
   return {

@@ -25,7 +25,7 @@ export function selectDevice (nativeFormats, depthOn) {
 // An earlier constraint weighs more. VisionCamera applies the first frame rate only, so the second just prefers a
 // format that can run faster, which frame steering needs. It is omitted where it would favour another size.
 export function getConstraints ({ request: { width, height, fps, logProfile }, deviceFormats, videoOutput }) {
-  const hasFasterFormat = deviceFormats.some((format) =>
+  const hasFasterFormat = deviceFormats.map(toPlatformFormat).some((format) =>
     format.width === width && format.height === height && format.supportsLog === logProfile && format.maxFps > fps
   )
   return [

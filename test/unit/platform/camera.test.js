@@ -55,6 +55,10 @@ describe('configuration', () => {
     expect(getFrameRates((await startTestCamera({ request: { logProfile: true } })).state)).toEqual([30])
   })
 
+  test('no format is preferred for a rate that its depth cannot reach', async () => {
+    expect(getFrameRates((await startTestCamera({ request: { depthOn: true } })).state)).toEqual([30])
+  })
+
   test('overlapping calls run in order, each on a stopped session', async () => {
     const { camera, state } = createTestCamera()
     await Promise.all([camera.configure(REQUEST), camera.configure(REQUEST), camera.stop()])

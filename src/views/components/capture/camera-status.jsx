@@ -13,7 +13,7 @@ const STATUS_WORDS = {
   off: { title: 'Camera off' },
   starting: { progressLabel: 'Starting camera' },
   interrupted: { title: 'Camera paused' },
-  failed: { title: 'Camera stopped', progressLabel: 'Trying again' }
+  failed: { title: 'Camera error' }
 }
 
 // Covers the preview while it is not live, so that a frozen frame is never taken for the scene.

@@ -2,8 +2,11 @@ import { createSelector } from '@reduxjs/toolkit'
 
 export const selectIsTakeActive = (state) => state.capture.take.status !== 'idle'
 
-// The phones that the controls act on: `[{ device, applied }]`. A lost member receives nothing, so it is left out.
+// The phones that the controls act on: `[{ device, applied }]`. What a lost member applied is unknown.
 export const selectControlledPhones = createSelector(
   [(state) => state.capture.mode, (state) => state.rig.members, (state) => state.device, (state) => state.camera.applied],
-  (mode, members, device, applied) => mode === 'leader' ? members.filter(({ status }) => status !== 'lost') : [{ device, applied }]
+  (mode, members, device, applied) => {
+    if (mode !== 'leader') return [{ device, applied }]
+    return members.map((member) => ({ device: member.device, applied: member.status === 'lost' ? null : member.applied }))
+  }
 )

@@ -1,9 +1,9 @@
 // Says what each phone made of a control. `phones` is `[{ device, applied }]`, with this phone first.
 
 import { formatControlValue } from '#core/camera/control-format.js'
-import { getAppliedValue } from '#views/components/capture/control-values.js'
+import { findRejections } from '#core/camera/control-rejections.js'
 
-const MAX_LISTED_COUNT = 3
+const MAX_LISTED_COUNT = 2
 
 function formatList (items) {
   const hiddenCount = items.length - MAX_LISTED_COUNT
@@ -11,13 +11,13 @@ function formatList (items) {
   return hiddenCount > 0 ? `${listedText} and ${hiddenCount} more` : listedText
 }
 
-// Returns null when every running camera reports `requestedValue`, as the operator would read it.
-export function describeAppliedDifference (name, requestedValue, phones) {
-  const requestedText = formatControlValue(name, requestedValue)
+// Returns null unless a running camera applied another value than `controls[name]`.
+export function describeAppliedDifference (name, controls, phones) {
   const differences = phones
-    .filter(({ applied }) => getAppliedValue(applied, name) !== null)
-    .map(({ device, applied }) => ({ device, appliedText: formatControlValue(name, getAppliedValue(applied, name)) }))
-    .filter(({ appliedText }) => appliedText !== requestedText)
+    .filter(({ applied }) => applied !== null)
+    .flatMap(({ device, applied }) => findRejections({ controls, applied, hasDepth: device.hasDepth })
+      .filter((rejection) => rejection.name === name)
+      .map(({ appliedValue }) => ({ device, appliedText: formatControlValue(name, appliedValue) })))
   if (differences.length === 0) return null
   if (phones.length === 1) return `The camera applied ${differences[0].appliedText}.`
   if (differences.length === phones.length && differences.every(({ appliedText }) => appliedText === differences[0].appliedText)) {
@@ -52,9 +52,9 @@ export function describeOption (name, controls, phones) {
   if (supportingCount === 0) return phones.length === 1 ? words.phoneLacksText : words.rigLacksText
 
   const inactivePhones = controls[name] ? phones.filter(({ applied }) => applied?.[name] === false) : []
-  if (inactivePhones.length === phones.length) return `Not available in this format at ${formatControlValue('fps', controls.fps)}`
+  if (inactivePhones.length > 0 && !phones.some(({ applied }) => applied?.[name])) return `Not available in this format at ${formatControlValue('fps', controls.fps)}`
   if (phones.length === 1) return words.purpose
 
   const supportText = `${supportingCount} of ${phones.length} phones ${words.supportText}`
-  return inactivePhones.length === 0 ? supportText : `${supportText}. Off on ${formatList(inactivePhones.map(({ device }) => device.displayName))}`
+  return inactivePhones.length === 0 ? supportText : `${supportText}\nOff on ${formatList(inactivePhones.map(({ device }) => device.displayName))}`
 }

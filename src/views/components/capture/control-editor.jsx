@@ -11,7 +11,7 @@ import { selectControlledPhones, selectIsTakeActive } from '#views/components/ca
 import { describeAppliedDifference } from '#views/components/capture/control-descriptions.js'
 import { ControlRuler } from '#views/components/capture/control-ruler.jsx'
 import { getAppliedValue } from '#views/components/capture/control-values.js'
-import { ReadoutText } from '#views/components/capture/readout-text.jsx'
+import { DENSE_FONT_SCALE, ReadoutText } from '#views/components/capture/readout-text.jsx'
 import { Icon } from '#views/components/common/icon.jsx'
 import { SegmentedControl } from '#views/components/common/segmented-control.jsx'
 import { TextButton } from '#views/components/common/text-button.jsx'
@@ -21,7 +21,7 @@ const MODE_OPTIONS = [{ value: 'auto', label: 'Auto' }, { value: 'manual', label
 
 const MANUAL_HINTS = {
   iso: 'Lower is cleaner and needs more light.',
-  shutterS: 'Under mains light, 1/50 and 1/100 avoid 50 Hz flicker; 1/60 and 1/120 avoid 60 Hz.',
+  shutterS: 'Flicker-free: 1/50 and 1/100 under 50 Hz light, 1/60 and 1/120 under 60 Hz.',
   wbK: 'White balance and tint lock together.',
   tint: 'White balance and tint lock together.',
   focus: 'Lens position: 0 is nearest, 1 is farthest.',
@@ -51,7 +51,7 @@ function HeldAutoNote () {
 
 // During a drag the cameras lag behind the request, which is not a difference worth reporting.
 function ManualNote ({ name, isDragging }) {
-  const difference = useSelector((state) => describeAppliedDifference(name, state.camera.controls[name], selectControlledPhones(state)))
+  const difference = useSelector((state) => describeAppliedDifference(name, state.camera.controls, selectControlledPhones(state)))
   return difference !== null && !isDragging ? <Note icon='warning' color='warning' text={difference} /> : <Note text={MANUAL_HINTS[name]} />
 }
 
@@ -78,7 +78,7 @@ export function ControlEditor ({ name, isDragging, onDraggingChange }) {
   return (
     <View>
       <View style={styles.valueLine}>
-        <ReadoutText variant='display' color={isLocked ? 'textSecondary' : 'text'} aria-hidden style={styles.value}>{valueText}</ReadoutText>
+        <ReadoutText variant='display' color={isLocked ? 'textSecondary' : 'text'} maxFontSizeMultiplier={DENSE_FONT_SCALE} aria-hidden style={styles.value}>{valueText}</ReadoutText>
         {name === 'evBias'
           ? <TextButton label='Reset' accessibilityLabel='Reset exposure bias' variant='detailBold' isDisabled={isLocked || value === 0} onPress={() => requestValue(0)} />
           : <SegmentedControl label={CONTROL_LABELS[name]} options={MODE_OPTIONS} value={isAuto ? 'auto' : 'manual'} isDisabled={isLocked} onChange={(mode) => requestValue(mode === 'auto' ? null : nearestStop)} />}
@@ -93,5 +93,5 @@ const styles = StyleSheet.create({
   valueLine: { minHeight: MIN_TARGET_SIZE + SPACING.xxs, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.sm },
   value: { flex: 1 },
   note: { minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  noteText: { flex: 1 }
+  noteText: { flex: 1, paddingVertical: SPACING.xs }
 })

@@ -21,9 +21,9 @@ const SCALES = {
   evBias: { stopSpacing: 8, labelInterval: 10, firstLabelIndex: 0 }
 }
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment', label: 'Increase' }, { name: 'decrement', label: 'Decrease' }]
 const INDEX_STEPS = { increment: 1, decrement: -1 }
-const LABEL_WIDTH = 58
+const LABEL_WIDTH = 60
 const TICK_AREA_HEIGHT = 32
 
 // Draws the stops within `width` around the fractional `centerIndex`.
@@ -58,7 +58,7 @@ export function ControlRuler ({ name, stop, valueText, isAuto, isDisabled, onCha
   useEffect(() => () => onDraggingChange(false), [onDraggingChange])
 
   function selectIndex (index) {
-    if (index !== stopIndex) onChange(stops[index])
+    if (index !== stopIndex && !isDisabled) onChange(stops[index])
   }
 
   function startDrag ({ nativeEvent }) {
@@ -105,7 +105,7 @@ export function ControlRuler ({ name, stop, valueText, isAuto, isDisabled, onCha
 }
 
 const styles = StyleSheet.create({
-  ruler: { height: 56, overflow: 'hidden', userSelect: 'none' },
+  ruler: { height: 58, overflow: 'hidden', userSelect: 'none' },
   disabled: { opacity: DISABLED_OPACITY },
   // Ticks unmount as they leave the ruler, and a touch on one would end with it.
   scale: { alignItems: 'center', pointerEvents: 'none' },

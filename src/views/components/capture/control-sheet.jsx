@@ -40,7 +40,7 @@ export function ControlSheet ({ controlName, isLandscape, onSelect, onClose }) {
 
 const styles = StyleSheet.create({
   bottomSheet: { height: '54%', borderTopWidth: BORDER_WIDTH },
-  sideSheet: { width: 340, borderLeftWidth: BORDER_WIDTH },
+  sideSheet: { width: '50%', minWidth: 344, maxWidth: 400, borderLeftWidth: BORDER_WIDTH },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingHorizontal: SPACING.base, marginBottom: -SPACING.xs },
   scroll: { marginTop: SPACING.sm },
   content: { paddingHorizontal: SPACING.base, paddingBottom: SPACING.sm }

@@ -22,7 +22,7 @@ const useLockReason = (name) => useSelector((state) => getControlLockReason(name
 function FrameRateRow () {
   const dispatch = useDispatch()
   const fps = useSelector((state) => state.camera.controls.fps)
-  const difference = useSelector((state) => describeAppliedDifference('fps', fps, selectControlledPhones(state)))
+  const difference = useSelector((state) => describeAppliedDifference('fps', state.camera.controls, selectControlledPhones(state)))
   const lockReason = useLockReason('fps')
   return (
     <View style={styles.row}>

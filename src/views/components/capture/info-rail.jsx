@@ -8,15 +8,17 @@ import { SyncPanel } from '#views/components/capture/sync-panel.jsx'
 import { ValueBar } from '#views/components/capture/value-bar.jsx'
 import { DeviceReadout, TakeTimer, TakeTitle } from '#views/components/capture/viewfinder-header.jsx'
 
-const RAIL_WIDTH = 204
+const RAIL_WIDTH = 212
 
-export function InfoRail ({ onSelectControl, onOpenSync }) {
+// `children` go under the timer.
+export function InfoRail ({ onExit, onSelectControl, onOpenSync, children }) {
   return (
     <View style={styles.rail}>
-      <TakeTitle style={styles.title} />
+      <TakeTitle onExit={onExit} style={styles.title} />
       <View style={styles.timer}>
         <TakeTimer />
       </View>
+      {children}
       <SyncPanel isVertical onPress={onOpenSync} />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <ValueBar hasTwoRows onSelect={onSelectControl} />

@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { confirmTake, dismissPreTakeCheck } from '#core/capture/capture-actions.js'
 import { SPACING } from '#styles/spacing.js'
+import { sortByUrgency } from '#views/components/capture/warning-order.js'
 import { Dialog } from '#views/components/common/dialog.jsx'
 import { Icon } from '#views/components/common/icon.jsx'
 import { Text } from '#views/components/common/text.jsx'
@@ -11,7 +12,7 @@ function Finding ({ finding }) {
   return (
     <View style={styles.finding}>
       <Icon name={finding.isBlocking ? 'lock' : 'warning'} size={18} color={finding.isBlocking ? 'error' : 'warning'} />
-      <Text variant={finding.isBlocking ? 'detailBold' : 'detail'} style={styles.message}>{finding.message}</Text>
+      <Text variant='detail' style={styles.message}>{finding.message}</Text>
     </View>
   )
 }
@@ -22,7 +23,8 @@ export function PreTakeDialog () {
   if (preTakeCheck === null) return null
 
   const { isBlocked, findings } = preTakeCheck
-  const sortedFindings = [...findings].sort((first, second) => second.isBlocking - first.isBlocking)
+  // Warnings wait until nothing blocks the take: the next check repeats them.
+  const shownFindings = sortByUrgency(findings.filter(({ isBlocking }) => isBlocking === isBlocked))
   const dismiss = () => dispatch(dismissPreTakeCheck())
   const actions = isBlocked
     ? [{ label: 'OK', variant: 'strong', onPress: dismiss }]
@@ -30,7 +32,7 @@ export function PreTakeDialog () {
 
   return (
     <Dialog title={isBlocked ? 'Can’t record yet' : 'Before you record'} actions={actions} onClose={dismiss}>
-      {sortedFindings.map((finding) => <Finding key={finding.key} finding={finding} />)}
+      {shownFindings.map((finding) => <Finding key={finding.key} finding={finding} />)}
     </Dialog>
   )
 }

@@ -5,14 +5,17 @@ import { useSelector } from 'react-redux'
 
 import { BORDER_WIDTH, CONTROL_HEIGHT, SPACING } from '#styles/spacing.js'
 import { useTheme } from '#styles/theme-context.js'
-import { ReadoutText } from '#views/components/capture/readout-text.jsx'
+import { DENSE_FONT_SCALE, ReadoutText } from '#views/components/capture/readout-text.jsx'
 import { Badge } from '#views/components/common/badge.jsx'
 import { SyncBadge } from '#views/components/common/sync-badge.jsx'
+import { Text } from '#views/components/common/text.jsx'
 import { Touchable } from '#views/components/common/touchable.jsx'
 import { GENLOCK_WORDS, SYNC_BADGES } from '#views/format/status-words.js'
 import { joinSpoken } from '#views/format/text-format.js'
 import { formatInterval, formatOffset } from '#views/format/time-format.js'
 import { useTimeUnit } from '#views/hooks/use-time-unit.js'
+
+const MAX_LARGE_FIGURE_LENGTH = 7
 
 function StandalonePanel ({ style }) {
   const genlockStatus = useSelector((state) => state.device.genlockStatus)
@@ -39,15 +42,17 @@ function RigPanel ({ isVertical, onPress, style }) {
   const spokenValue = joinSpoken([badge.label, ...figures.map(({ label, value }) => `${label} ${value}`)])
 
   return (
-    <Touchable accessibilityLabel='Sync' accessibilityHint='Shows the details' aria-valuetext={spokenValue} onPress={() => onPress()} style={style}>
+    <Touchable accessibilityLabel='Sync' accessibilityHint='Shows the details' aria-valuetext={spokenValue} onPress={() => onPress()} style={[styles.rigPanel, style]}>
       <View style={styles.badgeSlot}>
         <SyncBadge badge={sync.badge} hasDot={sync.badge !== 'noData'} />
       </View>
       <View style={isVertical ? styles.figureColumn : styles.figureRow}>
         {figures.map(({ label, value, isLimiting }) => (
           <View key={label} style={isVertical ? styles.inlineFigure : styles.stackedFigure}>
-            <ReadoutText variant='label' color='textSecondary'>{label}</ReadoutText>
-            <ReadoutText variant={isVertical || timeUnit === 'ms' ? 'detailBold' : 'bodyBold'} color={isLimiting ? badge.color : 'text'}>{value}</ReadoutText>
+            <ReadoutText variant='label' color='textSecondary' maxFontSizeMultiplier={DENSE_FONT_SCALE}>{label}</ReadoutText>
+            <Text variant={isVertical || value.length > MAX_LARGE_FIGURE_LENGTH ? 'detailBold' : 'bodyBold'} color={isLimiting ? badge.color : 'text'} maxFontSizeMultiplier={DENSE_FONT_SCALE}>
+              {value}
+            </Text>
           </View>
         ))}
       </View>
@@ -64,8 +69,9 @@ export function SyncPanel ({ isVertical = false, onPress }) {
 
 const styles = StyleSheet.create({
   panel: { gap: SPACING.xs, borderTopWidth: BORDER_WIDTH, borderBottomWidth: BORDER_WIDTH },
-  horizontal: { minHeight: CONTROL_HEIGHT, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingHorizontal: SPACING.base },
-  vertical: { alignItems: 'flex-start', paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  horizontal: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingHorizontal: SPACING.base, paddingVertical: SPACING.xs },
+  vertical: { alignItems: 'flex-start', paddingHorizontal: SPACING.md, paddingVertical: 6 },
+  rigPanel: { minHeight: CONTROL_HEIGHT },
   badgeSlot: { minWidth: 68, alignItems: 'flex-start' },
   figureRow: { flex: 1, flexDirection: 'row', gap: SPACING.xs },
   figureColumn: { alignSelf: 'stretch' },

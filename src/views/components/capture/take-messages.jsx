@@ -7,31 +7,34 @@ import { useSelector } from 'react-redux'
 import { StageMessage } from '#views/components/capture/stage-message.jsx'
 import { Notice } from '#views/components/common/notice.jsx'
 import { formatCount } from '#views/format/number-format.js'
-import { STOP_REASON_TEXTS } from '#views/format/status-words.js'
 
 const SAVED_MESSAGE_DURATION_MS = 5000
+const PROGRESS_TEXTS = { starting: 'Starting', stopping: 'Saving' }
 
-function describeSavedTake ({ name, state, stopReason }) {
-  const message = STOP_REASON_TEXTS[stopReason] ?? ''
-  if (state === 'failed') return { tone: 'error', title: `${name} has no footage`, message }
-  if (state === 'interrupted') return { tone: 'error', title: `${name} needs recovery`, message: `${message} Recover it in Sessions.` }
-  return { tone: 'warning', title: `${name} saved`, message }
+export function TakeProgressMessage () {
+  const text = useSelector((state) => PROGRESS_TEXTS[state.capture.take.status])
+  return text !== undefined && <StageMessage text={text} />
 }
 
-// A take that the operator stopped is confirmed briefly. Any other ending stays until it is dismissed.
+function describeIncompleteTake ({ name, state }) {
+  if (state === 'failed') return { title: `${name} has no footage`, message: 'This phone recorded no frame of it. Sessions gives the reason.' }
+  return { title: `${name} needs recovery`, message: 'Open it in Sessions and tap Recover.' }
+}
+
+// A complete take is confirmed briefly, and the banner gives the cause of an early stop. Any other stays until dismissed.
 function SavedTake ({ savedTake }) {
   const [isDismissed, setIsDismissed] = useState(false)
-  const isRoutine = savedTake.state === 'complete' && savedTake.stopReason === 'operator'
+  const isComplete = savedTake.state === 'complete'
 
   useEffect(() => {
-    if (!isRoutine) return
+    if (!isComplete) return
     const timeoutId = setTimeout(() => setIsDismissed(true), SAVED_MESSAGE_DURATION_MS)
     return () => clearTimeout(timeoutId)
-  }, [isRoutine])
+  }, [isComplete])
 
   if (isDismissed) return null
-  if (isRoutine) return <StageMessage icon='check' iconColor='success' text={`${savedTake.name} saved`} />
-  return <Notice {...describeSavedTake(savedTake)} onDismiss={() => setIsDismissed(true)} style={styles.notice} />
+  if (isComplete) return <StageMessage icon='check' iconColor='success' text={`${savedTake.name} saved`} />
+  return <Notice tone='error' {...describeIncompleteTake(savedTake)} onDismiss={() => setIsDismissed(true)} style={styles.notice} />
 }
 
 export function SavedTakeMessage () {

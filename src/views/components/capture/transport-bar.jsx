@@ -35,10 +35,16 @@ function RecordButton () {
   )
 }
 
+// The other phones of a rig can take a still while the leader's camera is paused.
+function selectCanCaptureStill ({ capture, camera }) {
+  if (capture.still?.status === 'capturing' || capture.take.status === 'starting') return false
+  return capture.mode === 'leader' || camera.status === 'running'
+}
+
 function StillButton () {
   const dispatch = useDispatch()
   const theme = useTheme()
-  const isDisabled = useSelector(({ capture, camera }) => capture.still?.status === 'capturing' || camera.status !== 'running')
+  const isDisabled = !useSelector(selectCanCaptureStill)
   return (
     <Touchable accessibilityLabel='Still' isDisabled={isDisabled} onPress={() => dispatch(captureStill())} style={[styles.sideButton, { borderColor: theme.border }]}>
       <ReadoutText variant='label'>Still</ReadoutText>
@@ -58,7 +64,7 @@ export function TransportBar ({ isVertical, onOpenControls }) {
 
 const styles = StyleSheet.create({
   bar: { alignItems: 'center', justifyContent: 'space-between' },
-  horizontal: { flexDirection: 'row', paddingHorizontal: SPACING.xl, paddingBottom: SPACING.sm },
+  horizontal: { flexDirection: 'row', paddingHorizontal: SPACING.xl },
   vertical: { flexDirection: 'column-reverse', paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xl },
   sideButton: { width: SIDE_BUTTON_SIZE, height: SIDE_BUTTON_SIZE, alignItems: 'center', justifyContent: 'center', borderWidth: BORDER_WIDTH },
   recordButton: { width: RECORD_BUTTON_SIZE, height: RECORD_BUTTON_SIZE, alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: RECORD_BUTTON_SIZE / 2, borderWidth: 2 },

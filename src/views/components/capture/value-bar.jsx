@@ -7,12 +7,12 @@ import { CONTROL_LABELS, formatControlValue } from '#core/camera/control-format.
 import { MIN_TARGET_SIZE, SPACING } from '#styles/spacing.js'
 import { useTheme } from '#styles/theme-context.js'
 import { RULER_CONTROL_NAMES, SHORT_CONTROL_LABELS, getAppliedValue } from '#views/components/capture/control-values.js'
-import { ReadoutText } from '#views/components/capture/readout-text.jsx'
+import { DENSE_FONT_SCALE, ReadoutText } from '#views/components/capture/readout-text.jsx'
 import { Touchable } from '#views/components/common/touchable.jsx'
 import { joinSpoken } from '#views/format/text-format.js'
 
 // Widths follow each control's longest text, so that a cell stays in place when its value changes.
-const CELL_WEIGHTS = { iso: 1, shutterS: 1.4, wbK: 1.15, tint: 1, focus: 1.15, evBias: 0.95 }
+const CELL_WEIGHTS = { iso: 1, shutterS: 1.4, wbK: 1.25, tint: 1, focus: 1.15, evBias: 0.9 }
 const TWO_ROWS = [RULER_CONTROL_NAMES.slice(0, 3), RULER_CONTROL_NAMES.slice(3)]
 
 function AutoMark ({ isSelected }) {
@@ -40,10 +40,10 @@ function ValueCell ({ name, weight, isSelected, onSelect }) {
       style={[styles.cell, { flex: weight }, isSelected && { backgroundColor: theme.text }]}
     >
       <View style={styles.labelLine}>
-        <ReadoutText variant='label' color={isSelected ? 'surface' : 'textSecondary'} style={styles.label}>{SHORT_CONTROL_LABELS[name]}</ReadoutText>
+        <ReadoutText variant='label' color={isSelected ? 'surface' : 'textSecondary'} maxFontSizeMultiplier={1}>{SHORT_CONTROL_LABELS[name]}</ReadoutText>
         {isAuto && <AutoMark isSelected={isSelected} />}
       </View>
-      <ReadoutText variant='bodyBold' color={isSelected ? 'surface' : 'text'}>{value}</ReadoutText>
+      <ReadoutText variant='bodyBold' color={isSelected ? 'surface' : 'text'} maxFontSizeMultiplier={DENSE_FONT_SCALE}>{value}</ReadoutText>
     </Container>
   )
 }
@@ -65,8 +65,7 @@ const styles = StyleSheet.create({
   bar: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs },
   row: { flexDirection: 'row' },
   cell: { minHeight: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
-  labelLine: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs },
-  label: { flexShrink: 1 },
+  labelLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs },
   autoMark: { width: 10, alignItems: 'center' },
   autoLetter: { fontSize: 9, lineHeight: 11 }
 })

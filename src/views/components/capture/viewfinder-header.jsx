@@ -3,14 +3,15 @@ import { useSelector } from 'react-redux'
 
 import { selectNextTakeName } from '#core/capture/capture-slice.js'
 import { SPACING } from '#styles/spacing.js'
-import { ExitButton } from '#views/components/capture/exit-button.jsx'
-import { NameText, ReadoutText } from '#views/components/capture/readout-text.jsx'
+import { DENSE_FONT_SCALE, NameText, ReadoutText } from '#views/components/capture/readout-text.jsx'
+import { IconButton } from '#views/components/common/icon-button.jsx'
 import { Icon } from '#views/components/common/icon.jsx'
 import { formatSize, formatPercent } from '#views/format/number-format.js'
 import { THERMAL_WORDS } from '#views/format/status-words.js'
 import { formatDuration, formatTimer } from '#views/format/time-format.js'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 
+const EXIT_LABELS = { solo: 'Back to Capture', leader: 'Back to rig', follower: 'Leave rig' }
 const TAKE_STATUS_WORDS = { idle: 'Not recording', starting: 'Starting', recording: 'Recording', stopping: 'Saving' }
 
 function selectTitle ({ capture, rig, settings }) {
@@ -21,15 +22,16 @@ function selectTitle ({ capture, rig, settings }) {
 // A follower learns a take's name only when the take starts.
 const selectTakeName = (state) => state.capture.take.name ?? (state.capture.mode === 'follower' ? 'Standby' : selectNextTakeName(state))
 
-export function TakeTitle ({ style }) {
+export function TakeTitle ({ onExit, style }) {
+  const mode = useSelector((state) => state.capture.mode)
   const title = useSelector(selectTitle)
   const takeName = useSelector(selectTakeName)
   return (
     <View style={[styles.titleLine, style]}>
-      <ExitButton />
+      <IconButton icon='chevronLeft' iconSize={18} label={EXIT_LABELS[mode]} onPress={onExit} />
       <View accessible style={styles.title}>
-        <NameText variant='detail'>{title}</NameText>
-        <NameText variant='label' color='textSecondary'>{takeName}</NameText>
+        <NameText variant='detail' maxFontSizeMultiplier={DENSE_FONT_SCALE}>{title}</NameText>
+        <NameText variant='label' color='textSecondary' maxFontSizeMultiplier={DENSE_FONT_SCALE}>{takeName}</NameText>
       </View>
     </View>
   )
@@ -54,26 +56,30 @@ export function DeviceReadout ({ style }) {
   const thermal = useSelector((state) => THERMAL_WORDS[state.device.thermal])
   return (
     <View accessible accessibilityLabel={`${freeStorage} free, battery ${battery}, temperature ${thermal.label}`} style={style}>
-      <ReadoutText variant='detail'>{freeStorage} free</ReadoutText>
-      <ReadoutText variant='caption' color={thermal.color}>{battery} · {thermal.label}</ReadoutText>
+      <ReadoutText variant='detail' maxFontSizeMultiplier={DENSE_FONT_SCALE}>{freeStorage} free</ReadoutText>
+      <ReadoutText variant='caption' color={thermal.color} maxFontSizeMultiplier={DENSE_FONT_SCALE}>{battery} · {thermal.label}</ReadoutText>
     </View>
   )
 }
 
-export function ViewfinderHeader () {
+// `isNarrow` leaves out the device readout.
+export function ViewfinderHeader ({ isNarrow, onExit }) {
   return (
-    <View style={styles.header}>
-      <TakeTitle style={styles.side} />
+    <View style={[styles.header, isNarrow && styles.narrowHeader]}>
+      <TakeTitle onExit={onExit} style={styles.side} />
       <TakeTimer />
-      <View style={styles.side}>
-        <DeviceReadout style={styles.device} />
-      </View>
+      {!isNarrow && (
+        <View style={styles.side}>
+          <DeviceReadout style={styles.device} />
+        </View>
+      )}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs },
+  narrowHeader: { paddingRight: SPACING.base },
   side: { flex: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1, marginLeft: -SPACING.xs },

@@ -1,42 +1,52 @@
-// Shows the newest warning. The others are one tap away, so that 16 phones cannot cover the preview.
+// Shows the most urgent warning. The others are one tap away, so that 16 phones cannot cover the preview.
 
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectVisibleWarnings, warningDismissed } from '#core/capture/capture-slice.js'
-import { SPACING } from '#styles/spacing.js'
+import { BORDER_WIDTH, SPACING } from '#styles/spacing.js'
 import { useTheme } from '#styles/theme-context.js'
-import { StageMessage } from '#views/components/capture/stage-message.jsx'
+import { DENSE_FONT_SCALE, ReadoutText } from '#views/components/capture/readout-text.jsx'
+import { sortByUrgency } from '#views/components/capture/warning-order.js'
 import { BottomSheet } from '#views/components/common/bottom-sheet.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { Notice } from '#views/components/common/notice.jsx'
+import { Touchable } from '#views/components/common/touchable.jsx'
 import { formatCount } from '#views/format/number-format.js'
 
 const ERROR_KINDS = ['lostDevice', 'takeFailed']
 
-function Warning ({ warning }) {
+function Warning ({ warning, ...props }) {
   const dispatch = useDispatch()
-  const theme = useTheme()
   return (
     <Notice
       tone={ERROR_KINDS.includes(warning.kind) ? 'error' : 'warning'}
       message={warning.message}
       onDismiss={() => dispatch(warningDismissed(warning.key))}
-      style={{ backgroundColor: theme.surfaceOverlay }}
+      {...props}
     />
   )
 }
 
 function Warnings ({ warnings }) {
   const dispatch = useDispatch()
+  const theme = useTheme()
   const [isListOpen, setIsListOpen] = useState(false)
   const dismissAll = () => warnings.forEach(({ key }) => dispatch(warningDismissed(key)))
 
   return (
     <View style={styles.banner}>
-      <Warning warning={warnings[0]} />
-      {warnings.length > 1 && <StageMessage text={formatCount(warnings.length - 1, 'more warning')} onPress={() => setIsListOpen(true)} style={styles.moreButton} />}
+      <Warning warning={warnings[0]} maxFontSizeMultiplier={DENSE_FONT_SCALE} style={[styles.warning, { backgroundColor: theme.surfaceOverlay }]} />
+      {warnings.length > 1 && (
+        <Touchable
+          accessibilityLabel={formatCount(warnings.length - 1, 'more warning')}
+          onPress={() => setIsListOpen(true)}
+          style={[styles.moreButton, { backgroundColor: theme.surfaceOverlay, borderColor: theme.borderStrong }]}
+        >
+          <ReadoutText variant='detailBold'>+{warnings.length - 1}</ReadoutText>
+        </Touchable>
+      )}
       {isListOpen && (
         <BottomSheet title={formatCount(warnings.length, 'warning')} onClose={() => setIsListOpen(false)}>
           <View style={styles.list}>
@@ -51,11 +61,12 @@ function Warnings ({ warnings }) {
 
 export function WarningBanner () {
   const warnings = useSelector(selectVisibleWarnings)
-  return warnings.length > 0 && <Warnings warnings={warnings} />
+  return warnings.length > 0 && <Warnings warnings={sortByUrgency(warnings)} />
 }
 
 const styles = StyleSheet.create({
-  banner: { gap: SPACING.xs },
-  moreButton: { alignSelf: 'flex-end' },
+  banner: { flexDirection: 'row', gap: SPACING.xs },
+  warning: { flex: 1 },
+  moreButton: { alignItems: 'center', justifyContent: 'center', borderWidth: BORDER_WIDTH },
   list: { gap: SPACING.sm }
 })

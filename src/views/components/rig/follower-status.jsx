@@ -6,7 +6,7 @@ import { useDispatch, useSelector } from 'react-redux'
 import { leaveCaptureMode, stopTake } from '#core/capture/capture-actions.js'
 import { SPACING } from '#styles/spacing.js'
 import { MAX_FONT_SCALE } from '#styles/typography.js'
-import { ReadoutText } from '#views/components/capture/readout-text.jsx'
+import { DENSE_FONT_SCALE } from '#views/components/capture/readout-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { Icon } from '#views/components/common/icon.jsx'
 import { Text } from '#views/components/common/text.jsx'
@@ -18,10 +18,11 @@ function describeConnection ({ connection, rigName, leaderName, isRecording }) {
   if (connection === 'reconnecting') {
     return { icon: 'warning', color: 'warning', title: 'Leader unreachable', description: isRecording ? 'Still recording. Reconnecting…' : 'Reconnecting. Check this phone’s Wi-Fi.' }
   }
-  return { icon: 'dot', color: 'success', title: 'Leader connected', description: `${leaderName} sets the camera for ${rigName}.` }
+  return { icon: 'dot', color: 'success', title: 'Leader connected', description: `Camera set by ${leaderName} · ${rigName}` }
 }
 
-export function FollowerStatus () {
+// With `isCompact` it is the title alone.
+export function FollowerStatus ({ isCompact = false }) {
   const dispatch = useDispatch()
   const connection = useSelector((state) => state.rig.connection)
   const rigName = useSelector((state) => state.rig.name)
@@ -30,13 +31,18 @@ export function FollowerStatus () {
   const { icon, color, title, description, hasEnded } = describeConnection({ connection, rigName, leaderName, isRecording })
   useAnnouncement(title)
 
+  const titleLine = (
+    <View style={[styles.titleLine, isCompact && styles.compact]}>
+      <Icon name={icon} size={12} color={color} />
+      <Text variant={isCompact ? 'detail' : 'bodyBold'} color={color} maxFontSizeMultiplier={DENSE_FONT_SCALE} style={styles.title}>{title}</Text>
+    </View>
+  )
+  if (isCompact) return titleLine
+
   return (
     <View style={styles.status}>
       <View accessible style={styles.content}>
-        <View style={styles.titleLine}>
-          <Icon name={icon} size={12} color={color} />
-          <ReadoutText variant='bodyBold' color={color} style={styles.title}>{title}</ReadoutText>
-        </View>
+        {titleLine}
         <Text variant='caption' color='textSecondary' numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}>{description}</Text>
       </View>
       {connection === 'reconnecting' && isRecording && <Button label='Stop' accessibilityLabel='Stop this phone' variant='primary' onPress={() => dispatch(stopTake())} />}
@@ -46,8 +52,9 @@ export function FollowerStatus () {
 }
 
 const styles = StyleSheet.create({
-  status: { minHeight: 64, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.base, paddingVertical: SPACING.xs },
+  status: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.base, paddingVertical: SPACING.xs },
   content: { flex: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  compact: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xs },
   title: { flexShrink: 1 }
 })

@@ -6,6 +6,7 @@ import { RULER_CONTROL_NAMES, formatOptions, getAppliedValue } from '#views/comp
 import { Notice } from '#views/components/common/notice.jsx'
 import { Row } from '#views/components/common/row.jsx'
 import { Section } from '#views/components/common/section.jsx'
+import { formatModel } from '#views/components/rig/member-status.js'
 import { SyncDetails } from '#views/components/rig/sync-details.jsx'
 import { formatResolution } from '#views/format/camera-format.js'
 import { formatSize, formatNumber, formatPercent } from '#views/format/number-format.js'
@@ -60,7 +61,7 @@ export function MemberDetails ({ member }) {
         ? <Section title='Sync'><Row label='Clock' value='Reference' description='Every other phone is measured against this one.' /><ShutterRow member={member} /></Section>
         : <SyncDetails sync={member.sync}><ShutterRow member={member} /></SyncDetails>}
       <Section title='Phone'>
-        <Row label='Model' value={joinDetails([device.model, device.hasDepth ? 'LiDAR' : 'No depth'])} />
+        <Row label='Model' value={formatModel(device)} />
         <Row label='Battery' value={formatPercent(device.batteryPct)} />
         <Row label='Free storage' value={formatSize(device.freeBytes)} />
         <Row label='Temperature' value={thermal.label} valueColor={thermal.color} />

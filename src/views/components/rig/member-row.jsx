@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native'
 
 import { SPACING } from '#styles/spacing.js'
+import { MAX_FONT_SCALE } from '#styles/typography.js'
 import { Badge } from '#views/components/common/badge.jsx'
 import { Icon } from '#views/components/common/icon.jsx'
 import { Text } from '#views/components/common/text.jsx'
 import { Touchable } from '#views/components/common/touchable.jsx'
-import { getMemberProblem } from '#views/components/rig/member-status.js'
+import { formatModel, getMemberProblem } from '#views/components/rig/member-status.js'
 import { formatSize, formatPercent } from '#views/format/number-format.js'
 import { SYNC_BADGES, THERMAL_WORDS } from '#views/format/status-words.js'
 import { joinDetails, joinSpoken } from '#views/format/text-format.js'
@@ -22,7 +23,7 @@ export function MemberRow ({ member, isRigRecording, onPress }) {
   const badge = isLost ? problem : roleBadge
   const problemText = isLost || problem === thermal ? null : problem?.label
   const offsetText = isLeader || isLost || sync.clockOffsetUs === null ? null : formatOffset(sync.clockOffsetUs, timeUnit)
-  const modelText = joinDetails([device.model, device.hasDepth ? 'LiDAR' : 'No depth'])
+  const modelText = formatModel(device)
   const conditionText = joinDetails([`${isLost ? 'Last seen with' : 'Battery'} ${formatPercent(device.batteryPct)}`, formatSize(device.freeBytes)])
 
   return (
@@ -34,17 +35,17 @@ export function MemberRow ({ member, isRigRecording, onPress }) {
     >
       <View style={styles.line}>
         <Text variant='bodyBold' style={styles.text}>{device.displayName}</Text>
-        {offsetText !== null && <Text variant='detail' color='textSecondary'>{offsetText}</Text>}
         <Badge {...badge} />
       </View>
       <View style={styles.line}>
-        <View style={styles.text}>
-          <Text variant='detail' color='textSecondary'>{modelText}</Text>
-          <Text variant='detail' color='textSecondary'>{conditionText} · <Text variant='detail' color={thermal.color}>{thermal.label}</Text></Text>
-          {Boolean(problemText) && <Text variant='detail' color={problem.color}>{problemText}</Text>}
-        </View>
-        <Icon name='chevronRight' size={14} color='textSecondary' />
+        <Text variant='detail' color='textSecondary' style={styles.text}>{modelText}</Text>
+        {offsetText !== null && <Text variant='detail' maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}>{offsetText}</Text>}
       </View>
+      <View style={styles.line}>
+        <Text variant='detail' color='textSecondary' style={styles.text}>{conditionText} · <Text variant='detail' color={thermal.color}>{thermal.label}</Text></Text>
+        <Icon name='chevronRight' size={12} color='textSecondary' />
+      </View>
+      {Boolean(problemText) && <Text variant='detail' color={problem.color}>{problemText}</Text>}
     </Touchable>
   )
 }

@@ -3,12 +3,12 @@
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { SPACING } from '#styles/spacing.js'
+import { BORDER_WIDTH, SPACING } from '#styles/spacing.js'
 import { useTheme } from '#styles/theme-context.js'
-import { NameText, ReadoutText } from '#views/components/capture/readout-text.jsx'
+import { DENSE_FONT_SCALE, NameText, ReadoutText } from '#views/components/capture/readout-text.jsx'
 import { Icon } from '#views/components/common/icon.jsx'
 import { Touchable } from '#views/components/common/touchable.jsx'
-import { getMemberProblem } from '#views/components/rig/member-status.js'
+import { getMemberProblem, selectIsRigRecording } from '#views/components/rig/member-status.js'
 import { formatCount } from '#views/format/number-format.js'
 import { SYNC_BADGES } from '#views/format/status-words.js'
 import { joinSpoken } from '#views/format/text-format.js'
@@ -41,9 +41,9 @@ function PhoneCell ({ member, problem, onPress, style }) {
     >
       <View style={styles.line}>
         <Icon name={isRecording ? 'dot' : 'ring'} size={9} color={isRecording ? 'accent' : 'textSecondary'} />
-        <NameText variant='caption' style={styles.name}>{member.device.displayName}</NameText>
+        <NameText variant='caption' maxFontSizeMultiplier={DENSE_FONT_SCALE} style={styles.name}>{member.device.displayName}</NameText>
       </View>
-      <ReadoutText variant='caption' color={color}>{label}</ReadoutText>
+      <ReadoutText variant='caption' color={color} maxFontSizeMultiplier={DENSE_FONT_SCALE}>{label}</ReadoutText>
     </Touchable>
   )
 }
@@ -52,7 +52,7 @@ function PhoneCell ({ member, problem, onPress, style }) {
 export function PhoneStrip ({ onSelect }) {
   const theme = useTheme()
   const members = useSelector((state) => state.rig.members)
-  const isRigRecording = useSelector((state) => state.capture.take.status === 'recording')
+  const isRigRecording = useSelector(selectIsRigRecording)
   const cells = members.map((member) => ({ member, problem: getMemberProblem(member, isRigRecording) }))
   const problemCount = cells.filter(({ problem }) => problem !== null).length
   const isScrolled = members.length > MAX_UNSCROLLED_COUNT
@@ -70,7 +70,7 @@ export function PhoneStrip ({ onSelect }) {
         style={[styles.cell, styles.rosterButton, { borderColor: theme.border }]}
       >
         <Icon name='chevronUp' size={12} color='textSecondary' />
-        <ReadoutText variant='caption'>All {members.length}</ReadoutText>
+        <ReadoutText variant='caption' maxFontSizeMultiplier={DENSE_FONT_SCALE}>All {members.length}</ReadoutText>
       </Touchable>
     </View>
   )
@@ -80,8 +80,8 @@ const styles = StyleSheet.create({
   strip: { flexDirection: 'row', gap: SPACING.xs, paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs },
   cells: { gap: SPACING.xs },
   fullWidth: { width: '100%' },
-  cell: { justifyContent: 'center', paddingHorizontal: SPACING.xs, borderWidth: 1 },
-  sharedCell: { flex: 1 },
+  cell: { justifyContent: 'center', paddingHorizontal: SPACING.xs, borderWidth: BORDER_WIDTH },
+  sharedCell: { flex: 1, paddingRight: 0 },
   scrolledCell: { width: SCROLLED_CELL_WIDTH },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   name: { flex: 1 },

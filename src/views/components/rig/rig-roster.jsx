@@ -11,10 +11,11 @@ import { Text } from '#views/components/common/text.jsx'
 import { JoinCodeCard } from '#views/components/rig/join-code-card.jsx'
 import { JoinRequests, selectIsRigFull } from '#views/components/rig/join-requests.jsx'
 import { MemberRow } from '#views/components/rig/member-row.jsx'
+import { selectIsRigRecording } from '#views/components/rig/member-status.js'
 
 function MemberList ({ isPaused, onSelectMember }) {
   const members = useSelector((state) => state.rig.members, (previous, next) => isPaused || previous === next)
-  const isRigRecording = useSelector((state) => state.capture.take.status === 'recording')
+  const isRigRecording = useSelector(selectIsRigRecording)
   return (
     <Section title={`Phones ${members.length} of ${MAX_DEVICE_COUNT}`}>
       {members.map((member) => <MemberRow key={member.device.id} member={member} isRigRecording={isRigRecording} onPress={() => onSelectMember(member.device.id)} />)}

@@ -12,7 +12,7 @@ const ADVICE = { offset: 'Give the clock a few seconds to settle.', jitter: 'The
 
 function describeBadge ({ badge, limitingFigure }, timeUnit) {
   if (badge === 'noData') return 'No recent clock samples.'
-  if (badge === 'good') return `Offset within ${formatInterval(GOOD_OFFSET_US, timeUnit)}, jitter within ${formatInterval(GOOD_JITTER_US, timeUnit)}.`
+  if (badge === 'good') return `Offset ≤ ${formatInterval(GOOD_OFFSET_US, timeUnit)}, jitter ≤ ${formatInterval(GOOD_JITTER_US, timeUnit)}.`
   const limitUs = badge === 'poor' ? FAIR_LIMIT_US : GOOD_LIMITS_US[limitingFigure]
   return `Set by ${limitingFigure} over ${formatInterval(limitUs, timeUnit)}. ${ADVICE[limitingFigure]}`
 }

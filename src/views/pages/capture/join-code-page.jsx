@@ -1,7 +1,7 @@
 // Code entry for `route.params.rig`, and the wait for the leader's answer. A refusal returns to the typed code.
 
 import { useEffect, useState } from 'react'
-import { StyleSheet } from 'react-native'
+import { Keyboard, StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { leaveCaptureMode } from '#core/capture/capture-actions.js'
@@ -15,6 +15,7 @@ import { Notice } from '#views/components/common/notice.jsx'
 import { RigIllustration } from '#views/components/common/rig-illustration.jsx'
 import { Spinner } from '#views/components/common/spinner.jsx'
 import { TextField } from '#views/components/common/text-field.jsx'
+import { Text } from '#views/components/common/text.jsx'
 import { JOIN_ERRORS } from '#views/components/rig/join-errors.js'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { Page } from '#views/layouts/page.jsx'
@@ -43,6 +44,13 @@ export function JoinCodePage ({ navigation, route }) {
   const [joinCode, setJoinCode] = useState('')
   const [formatError, setFormatError] = useState(null)
   const isRequestPending = connection === 'connecting' || connection === 'waiting'
+  const isCodeWrong = joinError === 'wrongCode'
+  const isRefused = joinError !== null && !isCodeWrong
+
+  // The keypad would cover the notice.
+  useEffect(() => {
+    if (isRefused) Keyboard.dismiss()
+  }, [isRefused])
 
   useEffect(() => navigation.addListener('beforeRemove', () => {
     if (isRequestPending) dispatch(leaveCaptureMode())
@@ -62,30 +70,32 @@ export function JoinCodePage ({ navigation, route }) {
 
   if (connection === 'waiting') return <WaitingPage rigName={rig.rigName} />
 
-  const isCodeWrong = joinError === 'wrongCode'
   return (
     <Page
       backLabel='Rigs'
       footer={<Button label={isRequestPending ? 'Connecting…' : 'Join'} variant='primary' isDisabled={isRequestPending} onPress={submitCode} />}
     >
-      {joinError !== null && !isCodeWrong && <Notice tone='error' {...JOIN_ERRORS[joinError]} />}
+      <Text variant='title' accessibilityRole='header'>{rig.rigName}</Text>
       <TextField
         label='Join code'
-        hint={`Enter the ${JOIN_CODE_LENGTH} digits that the leader of ${rig.rigName} shows.`}
+        hint='The leader shows it on its screen.'
         error={isCodeWrong ? `${JOIN_ERRORS.wrongCode.title}. ${JOIN_ERRORS.wrongCode.message}` : formatError}
         variant='hero'
         value={joinCode}
         autoFocus={joinError === null}
-        keyboardType='number-pad'
+        keyboardType='ascii-capable-number-pad'
         maxLength={JOIN_CODE_LENGTH}
         onChangeText={changeCode}
         onSubmitEditing={submitCode}
+        style={styles.field}
         inputStyle={styles.code}
       />
+      {isRefused && <Notice tone='error' {...JOIN_ERRORS[joinError]} />}
     </Page>
   )
 }
 
 const styles = StyleSheet.create({
+  field: { paddingVertical: 0 },
   code: { textAlign: 'center', letterSpacing: SPACING.md }
 })

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native'
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSelector } from 'react-redux'
 
+import { SPACING } from '#styles/spacing.js'
 import { useTheme } from '#styles/theme-context.js'
 import { ControlSheet } from '#views/components/capture/control-sheet.jsx'
 import { FormatLine } from '#views/components/capture/format-line.jsx'
@@ -13,8 +14,9 @@ import { InfoRail } from '#views/components/capture/info-rail.jsx'
 import { PreTakeDialog } from '#views/components/capture/pre-take-dialog.jsx'
 import { PreviewStage } from '#views/components/capture/preview-stage.jsx'
 import { SyncPanel } from '#views/components/capture/sync-panel.jsx'
-import { SavedTakeMessage, StillMessage } from '#views/components/capture/take-messages.jsx'
+import { SavedTakeMessage, StillMessage, TakeProgressMessage } from '#views/components/capture/take-messages.jsx'
 import { TransportBar } from '#views/components/capture/transport-bar.jsx'
+import { useExit } from '#views/components/capture/use-exit.jsx'
 import { ValueBar } from '#views/components/capture/value-bar.jsx'
 import { ViewfinderHeader } from '#views/components/capture/viewfinder-header.jsx'
 import { WarningBanner } from '#views/components/capture/warning-banner.jsx'
@@ -27,6 +29,8 @@ function Viewfinder ({ mode }) {
   const theme = useTheme()
   const insets = useSafeAreaInsets()
   const frame = useSafeAreaFrame()
+  const { exitViewfinder, exitDialog } = useExit()
+  const isLeaderConnected = useSelector((state) => state.rig.connection === 'connected')
   // The control that the sheet shows, or null while it is closed.
   const [controlName, setControlName] = useState(null)
   // The `initialDeviceId` of RigSheet in an object, or null while it is closed.
@@ -38,15 +42,20 @@ function Viewfinder ({ mode }) {
   const hasInfoRail = isLandscape && !isSheetOpen
   const selectControl = isFollower ? undefined : setControlName
   const openRigSheet = (initialDeviceId = null) => setRigSheet({ initialDeviceId })
-  const safeAreaStyle = { paddingTop: insets.top, paddingRight: insets.right, paddingBottom: insets.bottom, paddingLeft: insets.left }
+  const safeAreaStyle = { paddingTop: insets.top, paddingRight: insets.right, paddingBottom: Math.max(insets.bottom, SPACING.sm), paddingLeft: insets.left }
 
   return (
     <View style={[styles.fill, isLandscape && styles.landscape, safeAreaStyle, { backgroundColor: theme.surface }]}>
-      {hasInfoRail && <InfoRail onSelectControl={selectControl} onOpenSync={openRigSheet} />}
+      {hasInfoRail && (
+        <InfoRail onExit={exitViewfinder} onSelectControl={selectControl} onOpenSync={openRigSheet}>
+          {isLeaderConnected && <FollowerStatus isCompact />}
+        </InfoRail>
+      )}
       <View style={styles.fill}>
-        {!hasInfoRail && <ViewfinderHeader />}
+        {!hasInfoRail && <ViewfinderHeader isNarrow={isLandscape} onExit={exitViewfinder} />}
         {!hasInfoRail && <SyncPanel onPress={openRigSheet} />}
         <PreviewStage isLandscape={isLandscape} banner={<WarningBanner />}>
+          <TakeProgressMessage />
           <SavedTakeMessage />
           <StillMessage />
           <JoinRequestMessage onPress={openRigSheet} />
@@ -58,12 +67,13 @@ function Viewfinder ({ mode }) {
             <FormatLine onSelect={selectControl} />
           </>
         )}
-        {isFollower && <FollowerStatus />}
+        {isFollower && !(hasInfoRail && isLeaderConnected) && <FollowerStatus />}
       </View>
       {!isFollower && !isSheetOpen && <TransportBar isVertical={isLandscape} onOpenControls={() => setControlName('iso')} />}
       {isSheetOpen && <ControlSheet controlName={controlName} isLandscape={isLandscape} onSelect={setControlName} onClose={() => setControlName(null)} />}
       {rigSheet !== null && <RigSheet {...rigSheet} onClose={() => setRigSheet(null)} />}
       <PreTakeDialog />
+      {exitDialog}
     </View>
   )
 }

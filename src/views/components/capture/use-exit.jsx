@@ -7,9 +7,6 @@ import { useDispatch, useSelector } from 'react-redux'
 import { leaveCaptureMode, stopTake } from '#core/capture/capture-actions.js'
 import { selectIsTakeActive } from '#views/components/capture/capture-selectors.js'
 import { Dialog } from '#views/components/common/dialog.jsx'
-import { IconButton } from '#views/components/common/icon-button.jsx'
-
-const BUTTON_LABELS = { solo: 'Back to Capture', leader: 'Back to rig', follower: 'Leave rig' }
 
 const QUESTIONS = {
   soloTake: {
@@ -47,7 +44,8 @@ function selectQuestion (state) {
   return ['connected', 'reconnecting'].includes(state.rig.connection) ? QUESTIONS.membership : null
 }
 
-export function ExitButton () {
+// The caller renders `exitDialog` outside its layouts, so that the question survives a rotation.
+export function useExit () {
   const dispatch = useDispatch()
   const navigation = useNavigation()
   const mode = useSelector((state) => state.capture.mode)
@@ -69,17 +67,14 @@ export function ExitButton () {
     dispatch(openQuestion.createAction())
   }
 
-  return (
-    <>
-      <IconButton icon='chevronLeft' iconSize={18} label={BUTTON_LABELS[mode]} onPress={exitViewfinder} />
-      {openQuestion !== null && (
-        <Dialog
-          title={openQuestion.title}
-          message={openQuestion.message}
-          actions={[{ label: openQuestion.cancelLabel, variant: 'strong', onPress: closeQuestion }, { label: openQuestion.confirmLabel, variant: 'danger', onPress: confirmQuestion }]}
-          onClose={closeQuestion}
-        />
-      )}
-    </>
+  const exitDialog = openQuestion !== null && (
+    <Dialog
+      title={openQuestion.title}
+      message={openQuestion.message}
+      actions={[{ label: openQuestion.cancelLabel, variant: 'strong', onPress: closeQuestion }, { label: openQuestion.confirmLabel, variant: 'danger', onPress: confirmQuestion }]}
+      onClose={closeQuestion}
+    />
   )
+
+  return { exitViewfinder, exitDialog }
 }

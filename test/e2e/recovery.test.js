@@ -92,6 +92,11 @@ describe.each(['frag_keyframe+empty_moov', 'frag_keyframe+empty_moov+default_bas
   })
 })
 
+test('a streaming movie with an empty moov box keeps the frames of its first fragment too', async () => {
+  const movie = writeStreamingMovie(['-i', CLIP_PATH, '-c', 'copy', '-movflags', 'frag_keyframe+empty_moov'])
+  expect(await recoverAndDecode(movie.bytes.subarray(0, movie.fragmentEndOffsets[0] - 10))).toEqual(movie.checksums.slice(0, 11))
+})
+
 describe.each([
   ['reordered frames', ['-i', CLIP_PATH, '-c:v', 'libx265', '-x265-params', 'log-level=none:keyint=12:bframes=3:b-adapt=0:open-gop=0', '-tag:v', 'hvc1']],
   ['an audio track', ['-i', CLIP_PATH, '-f', 'lavfi', '-i', 'sine', '-shortest', '-c:v', 'copy', '-c:a', 'pcm_s16le']]

@@ -46,7 +46,7 @@ export function createFrames (gridIndexes, { periodNs = PERIOD_NS, hasImages = t
   }))
 }
 
-// Returns { 'relative/path': Buffer } for each file under `directory`.
+// Returns { 'relative/path': its bytes as Latin-1 text } for each file under `directory`.
 export function readTree (fs, directory, prefix = '') {
   return Object.assign({}, ...fs.readdirSync(directory).map((name) => fs.statSync(`${directory}/${name}`).isDirectory()
     ? readTree(fs, `${directory}/${name}`, `${prefix}${name}/`)

@@ -7,7 +7,7 @@ import { PackageError } from '#core/sessions/package-error.js'
 import { SESSION_FILE } from '#core/sessions/package-layout.js'
 import { FORMAT_VERSION, sessionSchema } from '#core/sessions/session-schema.js'
 
-export const MAX_SESSION_FILE_BYTES = 16 * 1024 * 1024
+const MAX_SESSION_FILE_BYTES = 16 * 1024 * 1024
 
 const createDamageError = (detail) => new PackageError('damaged', `This take’s ${SESSION_FILE} is damaged: ${detail}. Its other files are untouched and can be exported.`)
 

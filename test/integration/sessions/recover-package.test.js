@@ -100,6 +100,15 @@ describe('the frame index', () => {
     expect(await fixture.listDefects()).toEqual([])
   })
 
+  test.each([
+    ['a JSON array', () => JSON.stringify(fixture.frames, null, 2)],
+    ['UTF-16', () => Buffer.from(toJsonLines(fixture.frames), 'utf16le')],
+    ['CR line ends', () => toJsonLines(fixture.frames).replaceAll('\n', '\r')]
+  ])('is not replaced by rebuilt lines after an editor saved it as %s', async (_, getContents) => {
+    fixture.writeFile('frames.jsonl', getContents())
+    await expect(fixture.recover()).rejects.toThrow('saved in another format')
+  })
+
   test('is read with a byte order mark, CRLF and blank lines', async () => {
     fixture.writeFile('frames.jsonl', `\uFEFF${toJsonLines(fixture.frames).replaceAll('\n', '\r\n')}\r\n`)
     expect((await fixture.recover()).recovery).toMatchObject({ frameCount: 40, rebuiltLineCount: 0, removedLineCount: 0 })

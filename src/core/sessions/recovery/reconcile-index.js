@@ -5,6 +5,7 @@
 import { NS_PER_S } from '#core/common/units.js'
 import { encodeLatin1 } from '#core/movie/bytes.js'
 import { getDroppedFrameCount, scanFrameIndex } from '#core/sessions/frame-index.js'
+import { PackageError } from '#core/sessions/package-error.js'
 
 // `anchor` is a frame whose times are known, and `previousFrame` is the one before `index`, or null.
 function rebuildFrame ({ index, anchor, previousFrame, getMovieTimeNs, periodNs }) {
@@ -36,6 +37,9 @@ function getSessionAnchor (session) {
   return { index: 0, rigTimeNs: report?.firstRigTimeNs ?? session.startRigTimeNs, rigFrameIndex: report?.firstRigFrameIndex ?? 0, hostTimeNs: null }
 }
 
+// A crash leaves at most one unreadable record. NUL bytes are skipped so that UTF-16 text is recognized too.
+const countRecords = (text) => text.replaceAll('\0', '').split('"rigTimeNs"').length - 1
+
 // `scan` is from scanMovie. `depthIndexes` and `matteIndexes` are the frames that have a complete file.
 // Returns the file's edit, the frames that matter to the movie and to session.json, and counts.
 export async function reconcileIndex ({ fileSystem, path, sizeBytes, session, scan, depthIndexes, matteIndexes, onProgress }) {
@@ -48,6 +52,7 @@ export async function reconcileIndex ({ fileSystem, path, sizeBytes, session, sc
   const rewrittenLines = []
   let keptBytes = null
   let anchor = null
+  let unreadRecordCount = 0
 
   // `line` is the frame's line in the file, or null for a rebuilt frame.
   function addFrame (frame, line) {
@@ -85,6 +90,7 @@ export async function reconcileIndex ({ fileSystem, path, sizeBytes, session, sc
     if (!isUsable(line.frame)) {
       keptBytes ??= line.offset
       result.removedLineCount++
+      if (anchor === null && line.frame === null) unreadRecordCount += countRecords(line.text)
       return
     }
     anchor ??= line.frame
@@ -94,6 +100,9 @@ export async function reconcileIndex ({ fileSystem, path, sizeBytes, session, sc
   }
 
   const terminatedBytes = await scanFrameIndex({ fileSystem, path, sizeBytes, onLine, onProgress })
+  if (anchor === null && unreadRecordCount > 1) {
+    throw new PackageError('reformattedIndex', 'frames.jsonl was saved in another format. Save it as UTF-8 with one JSON object on each line, then recover again. Nothing was changed.')
+  }
   anchor ??= getSessionAnchor(session)
   rebuildFramesBefore(wholeFrameCount, terminatedBytes)
 

@@ -15,19 +15,16 @@ const FAILURE_REASONS = {
   damagedInterior: `${VIDEO_FILE} is damaged before its end, and cutting it there would lose later frames. No file was changed.`
 }
 
+const createSessionUpdater = (fileSystem, directory) => async (getUpdatedSession) => {
+  const session = getUpdatedSession(await readSession(fileSystem, directory))
+  await writeSession(fileSystem, directory, session)
+  return session
+}
+
 // Resolves with the session, whose state is 'failed' when no frame can be kept. Rejects on an I/O error,
-// which leaves the package recoverable. `updateSession(getUpdatedSession)` saves session.json and returns it.
-export async function recoverPackage ({
-  fileSystem,
-  directory,
-  nowUtcMs,
-  updateSession = async (getUpdatedSession) => {
-    const session = getUpdatedSession(await readSession(fileSystem, directory))
-    await writeSession(fileSystem, directory, session)
-    return session
-  },
-  onProgress = () => {}
-}) {
+// which leaves the package recoverable. `updateSession(getUpdatedSession)` saves session.json and returns it;
+// the app passes its own, which is serialized with Rename.
+export async function recoverPackage ({ fileSystem, directory, nowUtcMs, updateSession = createSessionUpdater(fileSystem, directory), onProgress = () => {} }) {
   const session = await readSession(fileSystem, directory)
   if (session.kind !== 'take') return session
   const deviceDirectory = `${directory}/${session.deviceId}`

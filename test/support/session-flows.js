@@ -1,9 +1,7 @@
-// Puts sessions on the phones of an app world (render-app.jsx), and changes their packages as the Files app would.
+// Opens sessions on the phones of an app world (render-app.jsx), and changes their packages
+// as the Files app would.
 
-import { leaveCaptureMode, startSolo } from '#core/capture/capture-actions.js'
-import { startRecording, stopRecording } from '#dev/screenshots/scenario-steps.js'
-
-const TAKE_DURATION_MS = 1000
+export { recordAndLeave, recordSoloTake, takeStill } from '#dev/screenshots/library-steps.js'
 
 export const getSessionsDirectory = (phone) => `${phone.documentsDirectory}/Sessions`
 
@@ -13,21 +11,6 @@ export const readSessionFile = (world, directory) => JSON.parse(world.fs.readFil
 
 export function editSessionFile (world, directory, changes) {
   world.fs.writeFileSync(`${directory}/session.json`, JSON.stringify({ ...readSessionFile(world, directory), ...changes }))
-}
-
-// Records in the phone's current mode, leaves that mode, and returns the package's directory.
-export async function recordAndLeave (world, phone, { duringTake } = {}) {
-  await startRecording(world, phone, TAKE_DURATION_MS)
-  await duringTake?.()
-  await stopRecording(world, phone)
-  const { directoryName } = phone.getState().capture.savedTake
-  await phone.dispatch(leaveCaptureMode())
-  return `${getSessionsDirectory(phone)}/${directoryName}`
-}
-
-export async function recordSoloTake (world, phone, options) {
-  await phone.dispatch(startSolo())
-  return recordAndLeave(world, phone, options)
 }
 
 export async function openSession (phone, name = /^Take 1,/) {

@@ -1,9 +1,11 @@
 import { updateControls } from '#core/camera/camera-actions.js'
 import { leaveCaptureMode, startSolo } from '#core/capture/capture-actions.js'
+import { deviceChanged } from '#core/device/device-slice.js'
 import { listFailed, operationChanged, selectSessionEntries } from '#core/sessions/sessions-slice.js'
 import { PHONE_MODELS } from '#dev/simulator/phone-models.js'
 
 import { LONG_NAME, editSessionFile, getPackageDirectory, recordAndLeave, recordInterruptedTake, recordSoloTake, takeStill } from '../library-steps.js'
+import { startRecording } from '../scenario-steps.js'
 
 const DAY_MS = 86400000
 
@@ -133,4 +135,16 @@ export async function recovery (api) {
   await openNewestSession(api, phone)
   await tap('Recover')
   await capture('recovery-failed')
+}
+
+export async function renderError (api) {
+  const phone = await api.addPhone()
+  await api.tap('Settings')
+  await phone.dispatch(startSolo())
+  await startRecording(api, phone, 3000)
+  // Settings has no words for this status, so it throws. React logs the error, which would fail the run.
+  console.error = () => {}
+  await phone.dispatch(deviceChanged({ genlockStatus: 'invalid' }))
+  await api.advanceTime(300)
+  await api.capture('render-error')
 }

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import { StyleSheet, View } from 'react-native'
 
-import { SPACING } from '#styles/spacing.js'
+import { BORDER_WIDTH, SPACING } from '#styles/spacing.js'
+import { useTheme } from '#styles/theme-context.js'
 import { TextButton } from '#views/components/common/text-button.jsx'
 import { Text } from '#views/components/common/text.jsx'
 
@@ -14,11 +15,12 @@ export function PageTitle ({ title, subtitle, isCompact = false }) {
   )
 }
 
-// Without `onBack`, the button pops the stack.
-export function BackHeader ({ label, onBack, action }) {
+// Without `onBack`, the button pops the stack. `hasRule` separates it from content that has scrolled under it.
+export function BackHeader ({ label, onBack, action, hasRule }) {
+  const theme = useTheme()
   const navigation = useNavigation()
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, { borderColor: hasRule ? theme.border : theme.surface }]}>
       <TextButton icon='chevronLeft' label={label} accessibilityLabel={`Back to ${label}`} onPress={onBack ?? (() => navigation.goBack())} style={styles.backButton} />
       {action}
     </View>
@@ -29,6 +31,6 @@ const styles = StyleSheet.create({
   titleBlock: { gap: SPACING.xs },
   topOfPage: { paddingTop: SPACING.lg },
   title: { textTransform: 'uppercase' },
-  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.lg, paddingHorizontal: SPACING.base, paddingVertical: SPACING.xs },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.lg, paddingHorizontal: SPACING.base, paddingVertical: SPACING.xs, borderBottomWidth: BORDER_WIDTH },
   backButton: { flexShrink: 1 }
 })

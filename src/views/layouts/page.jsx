@@ -1,5 +1,6 @@
 // The layout of every page under the tab bar, which covers the bottom inset itself.
 
+import { useState } from 'react'
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -18,11 +19,19 @@ export function PageFrame ({ children }) {
 // `footer` is pinned above the tab bar, or above the keyboard.
 export function Page ({ title, subtitle, backLabel, onBack, headerAction, footer, scrollRef, children }) {
   const theme = useTheme()
+  const [isScrolled, setIsScrolled] = useState(false)
   return (
     <PageFrame>
-      {Boolean(backLabel) && <BackHeader label={backLabel} onBack={onBack} action={headerAction} />}
+      {Boolean(backLabel) && <BackHeader label={backLabel} onBack={onBack} action={headerAction} hasRule={isScrolled} />}
       <KeyboardAvoidingView behavior='padding' style={styles.fill}>
-        <ScrollView ref={scrollRef} keyboardShouldPersistTaps='handled' keyboardDismissMode='interactive' contentContainerStyle={styles.content}>
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps='handled'
+          keyboardDismissMode='on-drag'
+          scrollEventThrottle={16}
+          onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+          contentContainerStyle={styles.content}
+        >
           {Boolean(title) && <PageTitle title={title} subtitle={subtitle} isCompact={Boolean(backLabel)} />}
           {children}
         </ScrollView>

@@ -1,5 +1,3 @@
-import { within } from '@testing-library/react-native'
-
 import { createAppWorld } from '#test/support/render-app.jsx'
 import { openSession, recordSoloTake } from '#test/support/session-flows.js'
 
@@ -11,7 +9,7 @@ test('check 12: deleting a session removes it from the list, and its folder no l
   await openSession(phone, /^Take 1,/)
 
   await phone.press('Delete')
-  expect(within(phone.screen.getByLabelText('Delete Take 1?')).getByText(/can’t be undone/)).toBeOnTheScreen()
+  expect(phone.screen.getByText(/“Take 1” and all its files are removed/)).toBeOnTheScreen()
   await phone.press('Delete')
 
   expect(await phone.findByRole('button', /^Take 2,/)).toBeOnTheScreen()

@@ -1,15 +1,10 @@
 import { updateControls } from '#core/camera/camera-actions.js'
-import { captureStill, leaveCaptureMode, startSolo } from '#core/capture/capture-actions.js'
+import { leaveCaptureMode, startSolo } from '#core/capture/capture-actions.js'
 import { startRecording } from '#dev/screenshots/scenario-steps.js'
 import { createAppWorld } from '#test/support/render-app.jsx'
-import { openSession, readSessionFile, recordAndLeave, recordSoloTake } from '#test/support/session-flows.js'
+import { openSession, readSessionFile, recordAndLeave, recordSoloTake, takeStill } from '#test/support/session-flows.js'
 
 let world, phone
-
-async function takeStill () {
-  await phone.dispatch(captureStill())
-  await world.waitUntil(() => phone.getState().capture.still?.status === 'done')
-}
 
 beforeEach(async () => {
   world = createAppWorld()
@@ -76,7 +71,7 @@ test('a take without a readable frame fails to recover, with the reason', async 
 
 describe('the still viewer', () => {
   test('shows each image’s distance from the trigger time', async () => {
-    const directory = await recordSoloTake(world, phone, { duringTake: takeStill })
+    const directory = await recordSoloTake(world, phone, { duringTake: () => takeStill(world, phone) })
     const [{ triggerRigTimeNs, syncCaptureNs, detailCaptureNs }] = readSessionFile(world, directory).stills
     const readDistanceUs = (name) => Number(phone.screen.getByRole('button', { name }).props.accessibilityLabel.replace('−', '-').replace(/[^\d-]/g, ''))
     await openSession(phone)
@@ -88,8 +83,8 @@ describe('the still viewer', () => {
   test('steps to the next still', async () => {
     await recordSoloTake(world, phone, {
       async duringTake () {
-        await takeStill()
-        await takeStill()
+        await takeStill(world, phone)
+        await takeStill(world, phone)
         await world.advanceTime(1000)
       }
     })

@@ -1,6 +1,6 @@
-import { captureStill, leaveCaptureMode, startSolo } from '#core/capture/capture-actions.js'
+import { leaveCaptureMode, startSolo } from '#core/capture/capture-actions.js'
 import { createAppWorld } from '#test/support/render-app.jsx'
-import { editSessionFile, getSessionsDirectory, recordSoloTake, editInFilesApp } from '#test/support/session-flows.js'
+import { editInFilesApp, editSessionFile, getSessionsDirectory, recordSoloTake, takeStill } from '#test/support/session-flows.js'
 
 let world, phone
 
@@ -33,8 +33,7 @@ test('the newest take is first', async () => {
 test('a stills-only session gives its still count in place of a duration', async () => {
   await phone.dispatch(startSolo())
   await world.waitUntil(() => phone.getState().camera.applied !== null)
-  await phone.dispatch(captureStill())
-  await world.waitUntil(() => phone.getState().capture.still?.status === 'done')
+  await takeStill(world, phone)
   await phone.dispatch(leaveCaptureMode())
   await phone.press('Sessions')
   expect(await phone.findByRole('button', /Complete, \d\d:\d\d, 1 still, 1 phone/)).toBeOnTheScreen()
@@ -65,12 +64,12 @@ describe('after an edit in the Files app', () => {
 
   test('a package of a newer format asks for an update', async () => {
     await editInFilesApp(world, phone, () => editSessionFile(world, directory, { formatVersion: 2 }))
-    expect(await phone.findByRole('button', /Newer format, Update the app/)).toBeOnTheScreen()
+    expect(await phone.findByRole('button', /^Update to open, Newer format/)).toBeOnTheScreen()
   })
 
   test('a stray folder is listed apart and hides no take', async () => {
     await editInFilesApp(world, phone, () => world.fs.mkdirSync(`${getSessionsDirectory(phone)}/Notes`))
-    expect(await phone.findByRole('button', /^Notes, Not a take/)).toBeOnTheScreen()
+    expect(await phone.findByRole('button', 'Added in Files, Not a take, Notes')).toBeOnTheScreen()
     expect(getRowLabels()).toHaveLength(1)
   })
 

@@ -37,6 +37,12 @@ test.each([
   expect(phone.getState().settings.displayName).toBe('Front')
 })
 
+test('clearing the display name letter by letter keeps the whole previous name', async () => {
+  const { phone } = await openSettings()
+  for (const draftName of ['Fr', 'F', '']) await phone.typeText('Display name', draftName)
+  expect(phone.getState().settings.displayName).toBe('Front')
+})
+
 test.each(['60 fps', 'Milliseconds'])('the choice %p is kept after a relaunch', async (name) => {
   const { phone } = await openSettings()
   await phone.press(name)

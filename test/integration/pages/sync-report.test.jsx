@@ -5,7 +5,7 @@ import { editSessionFile, openSession, readSessionFile, recordAndLeave } from '#
 
 const FOLLOWER_FIGURES = { badge: 'fair', clockOffsetUs: -640, offsetBoundUs: 1500, jitterUs: 212, phaseErrorUs: 14, lateCommands: [] }
 
-let world, leader, directory, session
+let world, leader, follower, directory, session
 
 // Replaces the follower's measurements with known ones, then opens the session.
 async function openReport (entryChanges, sessionChanges) {
@@ -18,7 +18,8 @@ beforeEach(async () => {
   world = createAppWorld()
   leader = await world.addPhone({ displayName: 'Front', recordsMedia: false })
   await leader.dispatch(openRig('Studio A'))
-  await formRig({ ...world, world }, leader, { followerCount: 1, getOptions: () => ({ displayName: 'Left', recordsMedia: false }) })
+  const followers = await formRig({ ...world, world }, leader, { followerCount: 1, getOptions: () => ({ displayName: 'Left', recordsMedia: false }) })
+  follower = followers[0]
   directory = await recordAndLeave(world, leader)
   session = readSessionFile(world, directory)
 })
@@ -60,6 +61,19 @@ test('a phone’s sheet lists that phone’s tracks', async () => {
   await openReport()
   await leader.press(/^Left,/)
   expect(leader.screen.getByLabelText(`Video, HEVC, ${frameCount} frames`)).toBeOnTheScreen()
+})
+
+test('a phone whose report never arrived is marked', async () => {
+  await openReport({}, { devices: session.devices.map((device) => ({ ...device, stopReason: null })) })
+  expect(await leader.findByRole('button', /^Left, No report/)).toBeOnTheScreen()
+})
+
+test('a follower’s report lists only the follower, and points to the leader’s', async () => {
+  await follower.relaunchApp()
+  await openSession(follower)
+  await follower.findByRole('button', /^Left, .*Offset/)
+  expect(follower.screen.queryByRole('button', { name: /^Front,/ })).toBeNull()
+  expect(follower.screen.getByText(/The leader’s copy covers all 2 phones/)).toBeOnTheScreen()
 })
 
 test('a gap is drawn on the timeline under the phone’s name', async () => {

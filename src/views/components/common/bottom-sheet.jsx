@@ -1,29 +1,27 @@
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { BORDER_WIDTH, SPACING } from '#styles/spacing.js'
 import { useTheme } from '#styles/theme-context.js'
+import { PanelScrollView, PanelTitle } from '#views/components/common/overlay-panel.jsx'
 import { Overlay } from '#views/components/common/overlay.jsx'
 import { TextButton } from '#views/components/common/text-button.jsx'
-import { Text } from '#views/components/common/text.jsx'
-import { useAnnouncement } from '#views/hooks/use-announcement.js'
 
 // Shown while mounted. As tall as its content, which scrolls once the screen is full.
 export function BottomSheet ({ title, closeLabel = 'Done', onClose, children }) {
   const theme = useTheme()
   const insets = useSafeAreaInsets()
-  useAnnouncement(title)
   return (
     <Overlay onEscape={onClose} onBackdropPress={onClose}>
-      <View style={[styles.area, { paddingTop: insets.top + SPACING.lg, paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <View style={[styles.area, { paddingTop: insets.top + SPACING.sm, paddingLeft: insets.left, paddingRight: insets.right }]}>
         <View role='dialog' accessibilityLabel={title} style={[styles.panel, { backgroundColor: theme.surface, borderColor: theme.border }]}>
           <View style={styles.header}>
-            <Text variant='label' color='textSecondary' accessibilityRole='header' style={styles.title}>{title}</Text>
+            <PanelTitle variant='label' color='textSecondary' style={styles.title}>{title}</PanelTitle>
             <TextButton label={closeLabel} variant='bodyBold' onPress={onClose} />
           </View>
-          <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps='handled' contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.base }]}>
+          <PanelScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.base }]}>
             {children}
-          </ScrollView>
+          </PanelScrollView>
         </View>
       </View>
     </Overlay>

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react'
-import { Animated, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native'
+import { Animated, KeyboardAvoidingView, Pressable, StatusBar, StyleSheet } from 'react-native'
 
 import { useTheme } from '#styles/theme-context.js'
 import { Portal } from '#views/components/common/overlay-host.jsx'
@@ -19,6 +19,7 @@ export function Overlay ({ onEscape, onBackdropPress, children }) {
 
   return (
     <Portal>
+      <StatusBar barStyle='light-content' />
       <Animated.View accessibilityViewIsModal onAccessibilityEscape={onEscape} style={[StyleSheet.absoluteFill, { opacity, backgroundColor: theme.backdrop }]}>
         <Pressable accessible={false} onPress={onBackdropPress} style={StyleSheet.absoluteFill} />
         <KeyboardAvoidingView behavior='padding' style={styles.content}>{children}</KeyboardAvoidingView>

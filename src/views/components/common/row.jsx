@@ -6,8 +6,9 @@ import { Text } from '#views/components/common/text.jsx'
 import { Touchable } from '#views/components/common/touchable.jsx'
 import { joinSpoken } from '#views/format/text-format.js'
 
-// A label with its value, and a line of `description` below. With `onPress` it is a button that ends in `icon`.
-export function Row ({ label, value, valueColor = 'textSecondary', description, icon = 'chevronRight', onPress, ...props }) {
+// A label with its value, and a line of `description` below. With `onPress` it is a button that ends in a chevron,
+// or in `icon` if that is given; null shows none.
+export function Row ({ label, value, valueColor = 'textSecondary', description, icon, onPress, ...props }) {
   const Container = onPress ? Touchable : View
   return (
     <Container accessible accessibilityLabel={joinSpoken([label, value, description])} onPress={onPress} style={styles.row} {...props}>
@@ -18,7 +19,8 @@ export function Row ({ label, value, valueColor = 'textSecondary', description, 
         </View>
         {Boolean(description) && <Text variant='detail' color='textSecondary'>{description}</Text>}
       </View>
-      {onPress && icon && <Icon name={icon} size={14} color='textSecondary' />}
+      {onPress && icon === undefined && <Icon name='chevronRight' size={14} color='textSecondary' />}
+      {icon && <Icon name={icon} size={20} />}
     </Container>
   )
 }

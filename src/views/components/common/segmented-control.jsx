@@ -7,7 +7,8 @@ import { Text } from '#views/components/common/text.jsx'
 import { Touchable } from '#views/components/common/touchable.jsx'
 
 // `options` is `[{ value, label, accessibilityLabel }]`. VoiceOver reads a segment as a selected or unselected button, as in UIKit.
-export function SegmentedControl ({ label, options, value, isDisabled = false, onChange, style }) {
+// Segments grow only with `isFullWidth`: inside a row, Yoga would let growing segments take the whole row.
+export function SegmentedControl ({ label, options, value, isDisabled = false, isFullWidth = false, onChange, style }) {
   const theme = useTheme()
   return (
     <View style={[styles.control, { borderColor: theme.border }, style]}>
@@ -21,7 +22,7 @@ export function SegmentedControl ({ label, options, value, isDisabled = false, o
             aria-selected={isSelected}
             isDisabled={isDisabled}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && { backgroundColor: theme.text }]}
+            style={[styles.segment, isFullWidth && styles.equalSegment, isSelected && { backgroundColor: theme.text }]}
           >
             <Text variant={isSelected ? 'detailBold' : 'detail'} color={isSelected ? 'surface' : 'textSecondary'} numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}>
               {option.label}
@@ -35,5 +36,6 @@ export function SegmentedControl ({ label, options, value, isDisabled = false, o
 
 const styles = StyleSheet.create({
   control: { flexDirection: 'row', borderWidth: BORDER_WIDTH },
-  segment: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.md }
+  segment: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.md },
+  equalSegment: { flex: 1, paddingHorizontal: SPACING.xs }
 })

@@ -23,7 +23,7 @@ export function OperationOutcome ({ operation: { kind, status, errorMessage, res
     return <Notice tone='error' title={OPERATION_WORDS[kind].failed} message={errorMessage} onDismiss={onDismiss} />
   }
   if (status === 'succeeded' && kind === 'export' && result.directoryName) {
-    return <Notice tone='success' title='Exported' message={`The copy is in the folder ${result.directoryName}.`} onDismiss={onDismiss} />
+    return <Notice tone='success' title='Exported' message={`The copy is named\n${result.directoryName}`} onDismiss={onDismiss} />
   }
   return null
 }

@@ -32,8 +32,8 @@ function DeleteDialog ({ entry, onDelete, onClose }) {
   const rigNote = entry.deviceCount > 1 ? ' The other phones keep their own footage.' : ''
   return (
     <Dialog
-      title={`Delete ${entry.name}?`}
-      message={`Its whole folder is removed from this phone. This can’t be undone.${rigNote}`}
+      title={entry.problemMessage ? 'Delete this folder?' : 'Delete this session?'}
+      message={`“${entry.name}” and all its files are removed from this phone. This can’t be undone.${rigNote}`}
       onClose={onClose}
       actions={[{ label: 'Cancel', variant: 'strong', onPress: onClose }, { label: 'Delete', variant: 'danger', onPress: onDelete }]}
     />
@@ -67,7 +67,7 @@ export function SessionActions ({ entry, operation }) {
       </View>
       {openOverlay === 'export' && <ExportSheet onSave={createHandler(exportSessionToDirectory)} onShare={createHandler(shareSession)} onClose={closeOverlay} />}
       {openOverlay === 'delete' && <DeleteDialog entry={entry} onDelete={createHandler(deleteSession)} onClose={closeOverlay} />}
-      {verifyResult && isFocused && <VerifySheet result={verifyResult} onClose={createHandler(dismissSessionOperation)} />}
+      {verifyResult && isFocused && <VerifySheet result={verifyResult} deviceId={entry.deviceId} onClose={createHandler(dismissSessionOperation)} />}
     </>
   )
 }

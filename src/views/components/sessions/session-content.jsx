@@ -13,7 +13,7 @@ import { RecoverySection } from '#views/components/sessions/package-section.jsx'
 import { findDevice, getDeviceName } from '#views/components/sessions/session-devices.js'
 import { SessionPlayer } from '#views/components/sessions/session-player.jsx'
 import { SessionStatus } from '#views/components/sessions/session-status.jsx'
-import { formatEntrySize } from '#views/components/sessions/session-summary.js'
+import { formatEntrySize, getEntryTitle } from '#views/components/sessions/session-summary.js'
 import { StillsGallery } from '#views/components/sessions/stills-gallery.jsx'
 import { SyncReport } from '#views/components/sessions/sync-report.jsx'
 import { TimingSection } from '#views/components/sessions/timing-section.jsx'
@@ -29,12 +29,12 @@ export function SessionHeading ({ entry, session }) {
   return (
     <View style={styles.heading}>
       <View style={styles.titleLine}>
-        <Text variant='title' accessibilityRole='header' style={styles.title}>{entry.name}</Text>
+        <Text variant='title' accessibilityRole='header' style={styles.title}>{getEntryTitle(entry)}</Text>
         <Badge {...SESSION_STATE_BADGES[entry.state]} style={styles.badge} />
       </View>
       {session && (
         <Text variant='detail' color='textSecondary'>
-          {joinDetails([`${formatDay(session.startedAtUtc, clock.getUtcMs())} ${formatTimeOfDay(session.startedAtUtc)}`, session.rigName ?? 'Solo', formatEntrySize(entry)])}
+          {joinDetails([`${formatDay(session.startedAtUtc, clock.getUtcMs())} ${formatTimeOfDay(session.startedAtUtc)}`, formatEntrySize(entry), session.rigName ?? 'Solo'])}
         </Text>
       )}
     </View>
@@ -50,7 +50,7 @@ export function SessionContent ({ entry, detail: { session, posterUri, videoUri,
       {(posterUri || videoUri) && <SessionPlayer key={videoUri} posterUri={posterUri} videoUri={videoUri} durationS={(timeline?.durationNs ?? entry.durationNs ?? 0) / NS_PER_S} />}
       <SessionHeading entry={entry} session={session} />
       <SessionStatus session={session} />
-      {session.rigId !== null && session.syncReport.length > 0 && <SyncReport session={session} onOpenDevice={setOpenDeviceId} />}
+      {isTake && session.rigId !== null && <SyncReport session={session} onOpenDevice={setOpenDeviceId} />}
       {stills.length > 0 && <StillsGallery session={session} stills={stills} onOpenStill={onOpenStill} />}
       {isTake && <TracksSection title={`${getDeviceName(session, session.deviceId)} · This phone`} session={session} deviceId={session.deviceId} />}
       {isTake && timeline !== null && <TimingSection session={session} timeline={timeline} />}

@@ -8,7 +8,7 @@ import { Badge } from '#views/components/common/badge.jsx'
 import { Text } from '#views/components/common/text.jsx'
 import { Touchable } from '#views/components/common/touchable.jsx'
 import { PackageImage } from '#views/components/sessions/package-image.jsx'
-import { getEntryLines } from '#views/components/sessions/session-summary.js'
+import { getEntryLines, getEntryTitle } from '#views/components/sessions/session-summary.js'
 import { formatPercent } from '#views/format/number-format.js'
 import { OPERATION_WORDS, SESSION_STATE_BADGES } from '#views/format/session-words.js'
 import { joinSpoken } from '#views/format/text-format.js'
@@ -32,13 +32,14 @@ export const SessionRow = memo(function SessionRow ({ entry, onOpen }) {
   const operation = useSelector((state) => selectSessionOperation(state, entry.directoryName))
   const operationText = formatOperation(operation)
   const badge = SESSION_STATE_BADGES[entry.state]
+  const title = getEntryTitle(entry)
   const lines = getEntryLines(entry)
   return (
-    <Touchable accessibilityLabel={joinSpoken([entry.name, badge.label, ...lines, operationText])} onPress={() => onOpen(entry.directoryName)} style={styles.row}>
+    <Touchable accessibilityLabel={joinSpoken([title, badge.label, ...lines, operationText])} onPress={() => onOpen(entry.directoryName)} style={styles.row}>
       <PackageImage uri={entry.posterUri} fallbackIcon={getFallbackIcon(entry)} style={styles.poster} />
       <View style={styles.content}>
         <View style={styles.heading}>
-          <Text variant='bodyBold' numberOfLines={2} style={styles.name}>{entry.name}</Text>
+          <Text variant='bodyBold' style={styles.name}>{title}</Text>
           <Badge {...badge} />
         </View>
         {lines.map((line) => <Text key={line} variant='detail' color='textSecondary'>{line}</Text>)}

@@ -5,11 +5,7 @@ import { formatCount, formatSize } from '#views/format/number-format.js'
 import { joinDetails } from '#views/format/text-format.js'
 import { formatDay, formatDuration, formatTimeOfDay } from '#views/format/time-format.js'
 
-const PROBLEM_SUMMARIES = {
-  damaged: 'Its details can’t be read.',
-  newerFormat: 'Update the app to open it.',
-  notPackage: 'A folder added in Files.'
-}
+const PROBLEM_TITLES = { damaged: 'Unreadable take', newerFormat: 'Update to open', notPackage: 'Added in Files' }
 
 // SectionList sections. `entries` are sorted, so those of one day are adjacent.
 export function groupEntriesByDay (entries, nowMs) {
@@ -33,10 +29,12 @@ export const formatEntrySize = (entry) => ['recording', 'interrupted'].includes(
 
 export const formatEntryDuration = (entry) => entry.durationNs === null ? null : formatDuration(entry.durationNs / NS_PER_S)
 
+export const getEntryTitle = (entry) => PROBLEM_TITLES[entry.state] ?? entry.name
+
 export function getEntryLines (entry) {
-  if (entry.problemMessage) return [PROBLEM_SUMMARIES[entry.state]]
+  if (entry.problemMessage) return [entry.directoryName]
   return [
     joinDetails([formatTimeOfDay(entry.startedAtUtc), formatEntryDuration(entry), entry.stillCount > 0 && formatCount(entry.stillCount, 'still'), entry.isDuplicate && 'Copy']),
-    joinDetails([formatCount(entry.deviceCount, 'phone'), formatEntrySize(entry)])
+    joinDetails([formatCount(entry.deviceCount, 'phone'), formatEntrySize(entry), entry.state === 'interrupted' && 'Open to recover'])
   ]
 }

@@ -5,6 +5,7 @@ import { MAX_FONT_SCALE } from '#styles/typography.js'
 import { Text } from '#views/components/common/text.jsx'
 import { Touchable } from '#views/components/common/touchable.jsx'
 import { PlotSpan } from '#views/components/sessions/plot-span.jsx'
+import { findSyncEntry } from '#views/components/sessions/session-devices.js'
 import { getMeasurement } from '#views/components/sessions/sync-chart-model.js'
 import { SYNC_METHOD_LABELS } from '#views/format/session-words.js'
 import { SYNC_BADGES } from '#views/format/status-words.js'
@@ -15,8 +16,10 @@ import { useTimeUnit } from '#views/hooks/use-time-unit.js'
 const DOT_SIZE = 7
 
 // The one fact about a phone that matters most. The device sheet has the rest.
-function getSummary (device, entry) {
-  if (!entry) return { label: 'No report', color: 'warning' }
+function getSummary (session, device, entry) {
+  if (!entry || (device.id !== session.deviceId && device.stopReason === null)) return { label: 'No report', color: 'warning' }
+  if (device.stopReason === 'startFailed') return { label: 'Did not start', color: 'error' }
+  if (session.gaps.some((gap) => gap.deviceId === device.id)) return { label: 'Lost for a time', color: 'warning' }
   if (entry.lateCommands.length > 0) return { label: `Late ${entry.lateCommands[0].command}`, color: 'warning' }
   const methods = new Set(entry.syncMethods.map(({ method }) => method))
   if (methods.has('none')) return { label: SYNC_METHOD_LABELS.none, color: 'warning' }
@@ -41,13 +44,14 @@ function Plot ({ metric, scale, measurement }) {
   )
 }
 
-export function SyncReportRow ({ device, entry, metric, scale, onPress }) {
+export function SyncReportRow ({ session, device, metric, scale, onPress }) {
   const timeUnit = useTimeUnit()
+  const entry = findSyncEntry(session, device.id)
   const measurement = getMeasurement(metric, entry)
-  const summary = getSummary(device, entry)
+  const summary = getSummary(session, device, entry)
   const valueText = measurement ? formatInterval(measurement.valueUs, timeUnit, { isSigned: metric.isSigned }) : NO_VALUE
   const boundText = measurement?.boundUs ? `±${formatInterval(measurement.boundUs, timeUnit)}` : null
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE.chrome }
+  const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALE.chrome }
   return (
     <Touchable
       accessibilityLabel={joinSpoken([device.displayName, summary.label, measurement && `${metric.label} ${valueText}`, boundText])}
@@ -56,13 +60,13 @@ export function SyncReportRow ({ device, entry, metric, scale, onPress }) {
       style={syncColumnStyles.row}
     >
       <View style={syncColumnStyles.name}>
-        <Text variant='detail' ellipsizeMode='middle' {...textProps}>{device.displayName}</Text>
+        <Text variant='detail' {...textProps}>{device.displayName}</Text>
         <Text variant='caption' color={summary.color} {...textProps}>{summary.label}</Text>
       </View>
       <Plot metric={metric} scale={scale} measurement={measurement} />
       <View style={syncColumnStyles.value}>
-        <Text variant='detail' adjustsFontSizeToFit {...textProps}>{valueText}</Text>
-        {boundText && <Text variant='caption' color='textSecondary' adjustsFontSizeToFit {...textProps}>{boundText}</Text>}
+        <Text variant='detail' {...textProps}>{valueText}</Text>
+        {boundText && <Text variant='caption' color='textSecondary' {...textProps}>{boundText}</Text>}
       </View>
     </Touchable>
   )
@@ -70,9 +74,9 @@ export function SyncReportRow ({ device, entry, metric, scale, onPress }) {
 
 export const syncColumnStyles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
-  name: { flex: 1, justifyContent: 'center' },
-  plot: { width: '34%', justifyContent: 'center' },
-  value: { width: 80, alignItems: 'flex-end', justifyContent: 'center' }
+  name: { flex: 1, justifyContent: 'center', paddingVertical: SPACING.xs },
+  plot: { width: '32%', justifyContent: 'center' },
+  value: { width: '26%', alignItems: 'flex-end', justifyContent: 'center' }
 })
 
 const styles = StyleSheet.create({

@@ -7,7 +7,7 @@ import { SPACING } from '#styles/spacing.js'
 import { Section } from '#views/components/common/section.jsx'
 import { SegmentedControl } from '#views/components/common/segmented-control.jsx'
 import { Text } from '#views/components/common/text.jsx'
-import { findSyncEntry } from '#views/components/sessions/session-devices.js'
+import { findDevice } from '#views/components/sessions/session-devices.js'
 import { SYNC_METRICS, createChartScale } from '#views/components/sessions/sync-chart-model.js'
 import { SyncReportRow, syncColumnStyles } from '#views/components/sessions/sync-report-row.jsx'
 import { formatNumber } from '#views/format/number-format.js'
@@ -41,19 +41,24 @@ export function SyncReport ({ session, onOpenDevice }) {
   const timeUnit = useTimeUnit()
   const [metricName, setMetricName] = useState('offset')
   const metric = SYNC_METRICS[metricName]
+  const ownDevice = findDevice(session, session.deviceId)
+  // A follower measures only itself.
+  const isFollower = ownDevice?.role === 'follower'
+  const devices = isFollower ? [ownDevice] : session.devices
   const scale = createChartScale(metric, session.syncReport)
   return (
     <Section title='Sync report'>
       <View style={styles.report}>
-        <SegmentedControl label='Figure in the chart' options={METRIC_OPTIONS} value={metricName} onChange={setMetricName} />
+        <SegmentedControl isFullWidth label='Figure in the chart' options={METRIC_OPTIONS} value={metricName} onChange={setMetricName} />
         <View>
-          {session.devices.map((device) => (
-            <SyncReportRow key={device.id} device={device} entry={findSyncEntry(session, device.id)} metric={metric} scale={scale} onPress={() => onOpenDevice(device.id)} />
-          ))}
           <Axis metric={metric} scale={scale} timeUnit={timeUnit} />
+          {devices.map((device) => (
+            <SyncReportRow key={device.id} session={session} device={device} metric={metric} scale={scale} onPress={() => onOpenDevice(device.id)} />
+          ))}
         </View>
         <Text variant='caption' color='textSecondary'>
-          {METRIC_DESCRIPTIONS[metricName]} The band is good: within {formatInterval(metric.goodLimitUs, timeUnit)}. Tap a phone for its tracks and full report.
+          {METRIC_DESCRIPTIONS[metricName]} Shaded is good: within {formatInterval(metric.goodLimitUs, timeUnit)}.
+          {isFollower ? ` The leader’s copy covers all ${session.devices.length} phones.` : ' Tap a phone for its tracks and full report.'}
         </Text>
       </View>
     </Section>
@@ -62,5 +67,5 @@ export function SyncReport ({ session, onOpenDevice }) {
 
 const styles = StyleSheet.create({
   report: { gap: SPACING.md, paddingVertical: SPACING.sm },
-  axis: { flexDirection: 'row', justifyContent: 'space-between', paddingTop: SPACING.xs }
+  axis: { flexDirection: 'row', justifyContent: 'space-between', paddingBottom: SPACING.xxs }
 })

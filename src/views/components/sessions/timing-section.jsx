@@ -16,14 +16,25 @@ import { formatNumber } from '#views/format/number-format.js'
 import { joinSpoken } from '#views/format/text-format.js'
 import { formatDuration } from '#views/format/time-format.js'
 
+// One span for each run of adjacent buckets that have a count in `field`.
+function findSpans (buckets, field) {
+  const spans = []
+  buckets.forEach((bucket, index) => {
+    if (bucket[field] === 0) return
+    const end = (index + 1) / buckets.length
+    if (buckets[index - 1]?.[field] > 0) spans[spans.length - 1].end = end
+    else spans.push({ start: index / buckets.length, end })
+  })
+  return spans
+}
+
 function createCountLane (timeline, { field, label, color }) {
-  const { buckets } = timeline
   return {
     key: field,
     label,
     color,
     value: timeline[field] === 0 ? 'None' : formatNumber(timeline[field]),
-    spans: buckets.flatMap((bucket, index) => bucket[field] > 0 ? [{ start: index / buckets.length, end: (index + 1) / buckets.length }] : [])
+    spans: findSpans(timeline.buckets, field)
   }
 }
 

@@ -7,7 +7,8 @@ import { Notice } from '#views/components/common/notice.jsx'
 import { Text } from '#views/components/common/text.jsx'
 import { formatCount } from '#views/format/number-format.js'
 
-export function VerifySheet ({ result: { frameCount, fileCount, defects }, onClose }) {
+// A file of this phone is named without its directory, which is a long id.
+export function VerifySheet ({ result: { frameCount, fileCount, defects }, deviceId, onClose }) {
   const checkedText = `Checked ${formatCount(frameCount, 'frame')} and ${formatCount(fileCount, 'file')}.`
   return (
     <BottomSheet title='Verify' onClose={onClose}>
@@ -18,7 +19,7 @@ export function VerifySheet ({ result: { frameCount, fileCount, defects }, onClo
         {defects.map(({ file, message }, index) => (
           <View key={index} accessible style={styles.defect}>
             <Text variant='detail'>{message}</Text>
-            {Boolean(file) && <Text variant='caption' color='textSecondary' numberOfLines={1} ellipsizeMode='head'>{file}</Text>}
+            {Boolean(file) && <Text variant='caption' color='textSecondary'>{file.replace(`${deviceId}/`, '')}</Text>}
           </View>
         ))}
       </DividedList>

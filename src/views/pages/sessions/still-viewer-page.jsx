@@ -68,7 +68,9 @@ function StillImages ({ still }) {
 
 function OtherPhonesSection ({ session, stillId }) {
   const timeUnit = useTimeUnit()
-  const stills = session.stills.filter(({ id, deviceId }) => id === stillId && deviceId !== session.deviceId)
+  const stills = session.devices
+    .filter((device) => device.id !== session.deviceId)
+    .flatMap((device) => session.stills.filter(({ id, deviceId }) => id === stillId && deviceId === device.id))
   return stills.length > 0 && (
     <Section title='Other phones'>
       {stills.map((still) => (

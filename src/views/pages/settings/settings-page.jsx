@@ -44,7 +44,7 @@ export function SettingsPage () {
       </Section>
       <Section title='Recording'>
         <Field label='Default frame rate'>
-          <SegmentedControl label='Default frame rate' options={FRAME_RATE_OPTIONS} value={settings.defaultFps} onChange={(defaultFps) => saveSettings({ defaultFps })} />
+          <SegmentedControl isFullWidth label='Default frame rate' options={FRAME_RATE_OPTIONS} value={settings.defaultFps} onChange={(defaultFps) => saveSettings({ defaultFps })} />
         </Field>
         <Row label='Storage reserve' value={formatStorageReserve(settings.storageReserveBytes)} onPress={() => setIsReserveSheetOpen(true)} />
       </Section>
@@ -52,7 +52,7 @@ export function SettingsPage () {
         <Row label='Accessory' value={genlock.label} valueColor={genlock.color} description={genlock.description} />
       </Section>
       <Section title='Units'>
-        <SegmentedControl label='Unit of sync figures' options={TIME_UNIT_OPTIONS} value={settings.timeUnit} onChange={(timeUnit) => saveSettings({ timeUnit })} style={styles.units} />
+        <SegmentedControl isFullWidth label='Unit of sync figures' options={TIME_UNIT_OPTIONS} value={settings.timeUnit} onChange={(timeUnit) => saveSettings({ timeUnit })} style={styles.units} />
       </Section>
       {isReserveSheetOpen && (
         <StorageReserveSheet reserveBytes={settings.storageReserveBytes} freeBytes={freeBytes} onSelect={selectReserve} onClose={() => setIsReserveSheetOpen(false)} />

@@ -23,8 +23,6 @@ export function gradeSync ({ clockOffsetUs, jitterUs }) {
   return { badge: 'good', limitingFigure: null }
 }
 
-export const getSyncBadge = (figures) => gradeSync(figures).badge
-
 function findLargestMagnitude (measurements, field) {
   return measurements
     .filter((measurement) => Number.isFinite(measurement[field]))

@@ -16,7 +16,7 @@ import { createSensorFilter } from '#core/phase/sensor-filter.js'
 const MAX_ADJUSTMENT_RATIO = 0.099
 const FINE_ADJUSTMENTS_US = [-48, -32, -22, -15, -10, -7, -4, -2, 0, 2, 4, 7, 10, 15, 22, 32, 48]
 // A sensor that would need longer than this to catch up with short frames falls back to the next grid time.
-const MAX_CATCH_UP_NS = NS_PER_S
+const MAX_CATCH_UP_NS = 0.5 * NS_PER_S
 // A longer gap between two exposure starts is a pause, after which the phase is unknown.
 const MAX_GAP_FRAME_COUNT = 10
 const BATCH_LENGTH_SMOOTHING = 0.1

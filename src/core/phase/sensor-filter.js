@@ -25,7 +25,7 @@ const RATE_CHANGE_AT_DISTURBANCE_NS = 500
 
 // An innovation is a measured phase minus the predicted one. Its score counts standard deviations.
 const OUTLIER_SCORE = 5
-const MAX_NOISE_SCORE = 3
+const MAX_NOISE_VARIANCE_RATIO = 9
 const NOISE_SMOOTHING = 0.02
 const MAX_MEAN_SCORE = 1
 const MEAN_SCORE_SMOOTHING = 0.1
@@ -36,6 +36,7 @@ export function createSensorFilter ({ periodNs, fineAdjustmentsNs = [] }) {
   const state = initialDeviations.map(() => 0)
   const covariance = initialDeviations.map((deviation, row) => state.map((_, column) => row === column ? deviation ** 2 : 0))
   let noiseVariance = INITIAL_TIMESTAMP_NOISE_NS ** 2
+  let lastScore = 0
   let meanScore = 0
   let wasOutlier = false
 
@@ -61,11 +62,13 @@ export function createSensorFilter ({ periodNs, fineAdjustmentsNs = [] }) {
     }
   }
 
-  // Moves the noise estimate towards the value at which squared scores average 1.
+  // The difference of two consecutive scores has a variance of 2 when the noise estimate is right.
+  // Unlike the scores themselves, it does not mistake a lasting error of the phase for noise.
   function updateNoiseVariance (score) {
     const noiseRatio = noiseVariance / (covariance[PHASE][PHASE] + noiseVariance)
-    const excess = Math.min(Math.abs(score), MAX_NOISE_SCORE) ** 2 - 1
-    noiseVariance = Math.max(MIN_TIMESTAMP_NOISE_NS ** 2, noiseVariance * (1 + NOISE_SMOOTHING * noiseRatio * excess))
+    const varianceRatio = Math.min((score - lastScore) ** 2 / 2, MAX_NOISE_VARIANCE_RATIO)
+    noiseVariance = Math.max(MIN_TIMESTAMP_NOISE_NS ** 2, noiseVariance * (1 + NOISE_SMOOTHING * noiseRatio * (varianceRatio - 1)))
+    lastScore = score
   }
 
   // Something outside the model moved the phase: a still, a correction of the rig clock or a new grid.

@@ -29,6 +29,7 @@ main { display: flex; flex-wrap: wrap; align-items: flex-start; justify-content:
   --point: calc(1px * var(--zoom));
   position: relative;
   box-sizing: content-box;
+  overflow: hidden;
   align-self: center;
   width: calc(var(--width) * var(--point));
   height: calc(var(--height) * var(--point));
@@ -42,7 +43,6 @@ main { display: flex; flex-wrap: wrap; align-items: flex-start; justify-content:
   width: calc(var(--width) * 1px);
   height: calc(var(--height) * 1px);
   border: 0;
-  border-radius: calc(var(--corner-radius) * 1px);
   transform: scale(var(--zoom));
   transform-origin: 0 0;
 }

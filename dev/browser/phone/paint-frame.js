@@ -19,10 +19,12 @@ function extendWithStage (context, stage, frameWidth) {
 // `castColor` is multiplied into the image.
 export function paintFrame (canvas, { footage, frameIndex, isLandscape = false, castColor = 'white' }) {
   const frame = footage.frames[frameIndex % footage.frames.length]
-  canvas.height = frame.width
-  canvas.width = isLandscape ? frame.width ** 2 / frame.height : frame.height
+  const width = isLandscape ? frame.width ** 2 / frame.height : frame.height
+  // Setting a size allocates a new buffer, even if it is the same size.
+  if (canvas.width !== width) Object.assign(canvas, { width, height: frame.width })
 
   const context = canvas.getContext('2d')
+  context.reset()
   context.setTransform(0, 1, -1, 0, (canvas.width + frame.height) / 2, 0)
   context.drawImage(frame, 0, 0)
   context.resetTransform()

@@ -1,6 +1,7 @@
 // Simulated phones in a browser: one virtual scheduler, one in-memory network, and storage on the dev server's disk.
 
 import { launchApp } from '#core/app/app-actions.js'
+import { NS_PER_MS } from '#core/common/units.js'
 import { createStore } from '#core/store.js'
 import { CLIP_ANGLE_COUNT } from '#dev/simulator/clip-loader.js'
 import { PHONE_MODELS } from '#dev/simulator/phone-models.js'
@@ -13,6 +14,7 @@ import { fetchClip } from './fetch-clip.js'
 import { createRemoteStorage } from './remote-storage.js'
 import { yieldToEventLoop } from './yield-to-event-loop.js'
 
+const YIELD_INTERVAL_NS = 4 * NS_PER_MS
 const GRANTED_PERMISSIONS = { camera: 'granted', microphone: 'granted', localNetwork: 'granted' }
 const DISPLAY_NAMES = [
   'Front', 'Left', 'Right', 'Back', 'Front high', 'Left high', 'Right high', 'Back high',
@@ -22,10 +24,23 @@ const DISPLAY_NAMES = [
 // A phone's name says which of the clip's angles it shows.
 export const getDefaultDisplayName = (phoneIndex) => DISPLAY_NAMES[phoneIndex] ?? `Spare ${phoneIndex - DISPLAY_NAMES.length + 1}`
 
+// A task of the event loop after every timer is too slow for 16 phones, so promise chains can lag by YIELD_INTERVAL_NS.
+function createScheduler () {
+  let nextYieldTimeNs = 0
+  const scheduler = createVirtualScheduler({
+    async flushPromises () {
+      if (scheduler.getTimeNs() < nextYieldTimeNs) return
+      nextYieldTimeNs = scheduler.getTimeNs() + YIELD_INTERVAL_NS
+      await yieldToEventLoop()
+    }
+  })
+  return scheduler
+}
+
 // `getUtcMs` replaces the scheduler's fixed calendar.
 export function createBrowserWorld ({ seed, getUtcMs, isPreviewFrozen = false }) {
   const random = createRandom(seed)
-  const virtualScheduler = createVirtualScheduler({ flushPromises: yieldToEventLoop })
+  const virtualScheduler = createScheduler()
   const scheduler = { ...virtualScheduler, getUtcMs: getUtcMs ?? virtualScheduler.getUtcMs }
   const network = createInMemoryNetwork({ scheduler, seed: random.getUint32() })
   const storage = createRemoteStorage(`${location.origin}/files`)

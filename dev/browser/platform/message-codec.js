@@ -2,12 +2,15 @@
 
 import { Buffer } from 'buffer'
 
-// Reads `this[key]` because a Buffer's toJSON has already replaced `value`.
-function encodeBytes (key, value) {
-  return ArrayBuffer.isView(this[key]) ? { base64: Buffer.from(this[key]).toString('base64') } : value
+// Not a JSON.stringify replacer, which would run only after a Buffer's slow toJSON.
+function encodeBytes (value) {
+  if (ArrayBuffer.isView(value)) return { base64: Buffer.from(value).toString('base64') }
+  if (Array.isArray(value)) return value.map(encodeBytes)
+  if (value === null || typeof value !== 'object') return value
+  return Object.fromEntries(Object.entries(value).map(([key, property]) => [key, encodeBytes(property)]))
 }
 
 const decodeBytes = (key, value) => typeof value?.base64 === 'string' ? new Uint8Array(Buffer.from(value.base64, 'base64')) : value
 
-export const serializeMessage = (message) => JSON.stringify(message, encodeBytes)
+export const serializeMessage = (message) => JSON.stringify(encodeBytes(message))
 export const parseMessage = (text) => JSON.parse(text, decodeBytes)

@@ -44,6 +44,9 @@ export function createRemoteStorage (endpointUrl) {
 
   return {
     createFileSystem: (documentsDirectory) => ({ ...methods, getFileUri, documentsDirectory }),
-    waitUntilIdle: async () => queueDrain
+    async waitUntilIdle () {
+      await yieldToEventLoop()
+      await queueDrain
+    }
   }
 }

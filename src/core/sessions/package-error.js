@@ -10,8 +10,8 @@ export class PackageError extends Error {
 }
 
 // POSIX names from Node, and the Cocoa and POSIX codes and descriptions from iOS.
-const NO_SPACE_PATTERN = /ENOSPC|EDQUOT|No space left|NSCocoaErrorDomain:640|Code=(640|28)\b/
-const NO_PERMISSION_PATTERN = /EACCES|EPERM|EROFS|Permission denied|Read-only file system|NSCocoaErrorDomain:(257|513|642)/
+const NO_SPACE_PATTERN = /ENOSPC|EDQUOT|No space left|NSCocoaErrorDomain[: ]640/
+const NO_PERMISSION_PATTERN = /EACCES|EPERM|EROFS|Permission denied|Read-only file system|NSCocoaErrorDomain[: ](257|513|642)/
 const TOO_LARGE_PATTERN = /EFBIG|File too large/
 
 export function getErrorMessage (error) {

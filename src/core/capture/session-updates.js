@@ -1,9 +1,8 @@
 // Creates and changes the contents of session.json. Each function returns a new session.
 
-import { v5 as createNameUuid } from 'uuid'
-
 import { getGridTimeNs } from '#core/phase/frame-grid.js'
-import { TRACK_CODECS, getStillFiles, getTrackFile } from '#core/sessions/package-layout.js'
+import { getStillFiles } from '#core/sessions/package-layout.js'
+import { createSyncReportEntry, createTrack } from '#core/sessions/session-records.js'
 import { FORMAT_VERSION } from '#core/sessions/session-schema.js'
 
 // Bounds the lists that another phone can add to.
@@ -17,21 +16,6 @@ const changeDevice = (session, deviceId, changes) =>
 const changeSyncEntry = (session, deviceId, getChanges) =>
   ({ ...session, syncReport: session.syncReport.map((entry) => entry.deviceId === deviceId ? { ...entry, ...getChanges(entry) } : entry) })
 
-const createSyncEntry = ({ id }) => ({
-  deviceId: id,
-  badge: 'noData',
-  clockOffsetUs: null,
-  offsetBoundUs: null,
-  jitterUs: null,
-  phaseErrorUs: null,
-  firstRigTimeNs: null,
-  firstRigFrameIndex: null,
-  lastRigFrameIndex: null,
-  droppedFrameCount: null,
-  lateCommands: [],
-  syncMethods: []
-})
-
 // `devices` has the leader first. Devices that the session already lists stay as they are.
 export function addDevices (session, devices) {
   const getRole = (device) => {
@@ -42,7 +26,7 @@ export function addDevices (session, devices) {
   return {
     ...session,
     devices: [...session.devices, ...newDevices.map((device) => ({ ...device, role: getRole(device), settings: null, stopReason: null }))],
-    syncReport: [...session.syncReport, ...newDevices.map(createSyncEntry)]
+    syncReport: [...session.syncReport, ...newDevices.map(({ id }) => createSyncReportEntry(id))]
   }
 }
 
@@ -74,20 +58,15 @@ export function createSession ({ kind, command, rig, device, settings }) {
     failureReason: null,
     recovery: null
   }
-  return changeDevice(addDevices(addDevices(session, command.devices), [command.devices[0], device]), device.id, { ...device, settings })
+  const devices = command.devices.some(({ id }) => id === device.id) ? command.devices : [...command.devices, device]
+  return changeDevice(addDevices(session, devices), device.id, { ...device, settings })
 }
 
-// `frameCounts` has a count for each kind of track. A track's id is derived, so it is the same in every phone's package.
+// `frameCounts` has a count for each kind of track.
 export function setTracks (session, deviceId, frameCounts) {
-  const tracks = Object.entries(frameCounts).filter(([, frameCount]) => frameCount !== undefined).map(([kind, frameCount]) => ({
-    id: createNameUuid(`${session.id}/${deviceId}/${kind}`, createNameUuid.URL),
-    sessionId: session.id,
-    deviceId,
-    kind,
-    file: getTrackFile(deviceId, kind),
-    frameCount,
-    codec: TRACK_CODECS[kind]
-  }))
+  const tracks = Object.entries(frameCounts)
+    .filter(([, frameCount]) => frameCount !== undefined)
+    .map(([kind, frameCount]) => createTrack({ sessionId: session.id, deviceId, kind, frameCount }))
   return { ...session, tracks: [...session.tracks.filter((track) => track.deviceId !== deviceId), ...tracks] }
 }
 

@@ -26,13 +26,15 @@ export const joinCodeSchema = v.pipe(v.string(), v.regex(/^[0-9]{4}$/, 'Enter th
 
 const timeSchema = v.pipe(v.number(), v.safeInteger())
 const measurementSchema = v.nullable(numberSchema)
-const scheduleEntries = { atRigNs: timeSchema, gridIndex: timeSchema }
+// These bounds keep every grid time inside the recorder's 64-bit nanoseconds.
+const gridSchema = v.object({ ...frameGridSchema.entries, originNs: timeSchema })
+const scheduleEntries = { atRigNs: timeSchema, gridIndex: v.pipe(v.number(), v.integer(), v.minValue(-1e9), v.maxValue(1e9)) }
 
 const sessionEntries = {
   sessionId: idSchema,
   name: nameSchema,
   startedAtUtc: v.pipe(utcTimeSchema, v.check((text) => !Number.isNaN(Date.parse(text)))),
-  grid: frameGridSchema,
+  grid: gridSchema,
   // The leader first.
   devices: v.pipe(v.array(deviceSchema), v.minLength(1), v.maxLength(MAX_DEVICE_COUNT))
 }
@@ -99,7 +101,7 @@ export const parseLeaderMessage = createMessageParser({
     receipts: v.pipe(v.array(v.object({ seq: countSchema, receivedNs: timeSchema })), v.maxLength(MAX_PENDING_PING_COUNT))
   },
   sync: {
-    grid: frameGridSchema,
+    grid: gridSchema,
     reportCount: countSchema,
     measurement: v.object({
       badge: syncBadgeSchema,

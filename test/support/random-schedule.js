@@ -1,0 +1,94 @@
+// Runs a rig through a seeded random schedule of faults and button presses, then removes the faults.
+
+import { updateControls } from '#core/camera/camera-actions.js'
+import { captureStill, confirmTake, leaveCaptureMode, startSolo, startTake, stopTake } from '#core/capture/capture-actions.js'
+import { admitDevice, joinRig, removeDevice } from '#core/rig/rig-actions.js'
+import { PHONE_MODELS } from '#dev/simulator/phone-models.js'
+import { createRandom } from '#dev/simulator/random.js'
+
+import { recoverAndFindProblems } from './package-audit.js'
+import { createRig, findAdvertisedRig, getDeviceId, getState, readLastSession, readPackages, recordTake, runAction } from './rig-helpers.js'
+import { createTestWorld } from './test-world.js'
+
+const STEP_COUNT = 30
+const STEP_DELAYS_MS = [0, 0, 30, 150, 400, 900, 3500]
+const CONTROL_CHANGES = [{ fps: 24 }, { fps: 30 }, { logProfile: true }, { logProfile: false }, { parityLocked: true }, { iso: 200 }, { depthOn: false }]
+
+async function pressRecord ({ store }) {
+  await store.dispatch(startTake())
+  await store.dispatch(confirmTake())
+}
+
+function joinAgain ({ world, leader, follower }) {
+  const rig = findAdvertisedRig(world, leader)
+  if (rig && getState(follower).capture.mode === null) follower.store.dispatch(joinRig({ rig, joinCode: getState(leader).rig.joinCode }))
+}
+
+// Each is [weight, step]. A step does not wait for what it starts, so steps overlap.
+const STEPS = [
+  [14, ({ leader }) => { pressRecord(leader) }],
+  [7, ({ leader }) => leader.store.dispatch(stopTake())],
+  [4, ({ leader }) => leader.store.dispatch(captureStill())],
+  [4, ({ leader, pick }) => leader.store.dispatch(updateControls(pick(CONTROL_CHANGES)))],
+  [1, ({ follower }) => follower.store.dispatch(stopTake())],
+  [4, ({ phone }) => phone.setWifi(false)],
+  [7, ({ phone }) => phone.setWifi(true)],
+  [3, ({ phone }) => phone.dropConnections()],
+  [3, ({ phone, pick }) => phone.delayDelivery(pick([200, 600, 2500]))],
+  [2, ({ phone, pick }) => phone.setLatencyMs(pick([0, 40, 400]))],
+  [2, ({ phone, pick }) => phone.interruptCamera(pick(['call', 'error']))],
+  [3, ({ phone }) => phone.resumeCamera()],
+  [2, ({ phone, pick }) => phone.setGenlockSignal(pick([null, { fps: 30 }, { fps: 25 }]))],
+  [1, ({ phone }) => phone.failWriter()],
+  [1, ({ phone }) => phone.relaunch()],
+  [1, ({ follower }) => follower.relaunch()],
+  [1, ({ phone }) => { phone.store.dispatch(leaveCaptureMode()) }],
+  [1, ({ leader, follower }) => leader.store.dispatch(removeDevice(getDeviceId(follower)))],
+  [3, joinAgain],
+  [3, ({ leader, follower }) => leader.store.dispatch(admitDevice(getDeviceId(follower)))]
+].flatMap(([weight, step]) => Array(weight).fill(step))
+
+async function removeFaults (world, phones) {
+  for (const phone of phones) {
+    phone.setWifi(true)
+    phone.setLatencyMs(0)
+    phone.setGenlockSignal(null)
+    phone.resumeCamera()
+  }
+  await world.advanceTime(8000)
+  phones[0].store.dispatch(stopTake())
+  await world.advanceTime(2000)
+}
+
+// Every phone that is still in the rig records with it; the others leave and record alone.
+async function findPhonesThatCannotRecord (world, phones) {
+  const [leader] = phones
+  const isInRig = (phone) => getState(leader).capture.mode === 'leader' && (phone === leader || getState(phone).rig.connection === 'connected')
+  const soloPhones = phones.filter((phone) => !isInRig(phone))
+  for (const phone of soloPhones) await runAction(world, phone, startSolo())
+  const packageCounts = phones.map((phone) => readPackages(world, phone).length)
+  for (const phone of new Set([leader, ...soloPhones])) await recordTake(world, phone, 700)
+  return phones
+    .filter((phone, index) => readPackages(world, phone).length !== packageCounts[index] + 1 || readLastSession(world, phone).state !== 'complete')
+    .map((phone) => `${getState(phone).settings.displayName} cannot record`)
+}
+
+// Resolves with the problems found, and the number of packages that the schedule itself produced.
+export async function runRandomSchedule (seed) {
+  const random = createRandom(seed)
+  const pick = (items) => items[random.getUint32() % items.length]
+  const world = createTestWorld({ seed })
+  const phones = await createRig(world, { followers: [{ model: PHONE_MODELS.iphone15Pro }, { model: pick(Object.values(PHONE_MODELS)) }] })
+  const [leader, ...followers] = phones
+
+  for (let index = 0; index < STEP_COUNT; index++) {
+    await pick(STEPS)({ world, leader, pick, phone: pick(phones), follower: pick(followers) })
+    await world.advanceTime(pick(STEP_DELAYS_MS))
+  }
+  await removeFaults(world, phones)
+  const packageCount = phones.flatMap((phone) => readPackages(world, phone)).length
+  const problems = await findPhonesThatCannotRecord(world, phones)
+  for (const phone of phones) problems.push(...await recoverAndFindProblems(world, phone))
+  world.dispose()
+  return { problems, packageCount }
+}

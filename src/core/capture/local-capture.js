@@ -27,7 +27,8 @@ export function createLocalCapture ({ platform, sessionLibrary, deviceMonitor, g
   const genlockController = createGenlockController({ platform, cameraController, raiseWarning })
   const frameTiming = createFrameTiming({ platform, cameraController, genlockController, role })
   const services = { platform, sessionLibrary, deviceMonitor, cameraController, frameTiming, reporter, rig }
-  const stillCapture = createStillCapture({ ...services, getWriter })
+  const findTake = (sessionId) => takes.find((take) => take.sessionId === sessionId)
+  const stillCapture = createStillCapture({ ...services, getWriter, isTakeOpen: (sessionId) => findTake(sessionId) !== undefined })
   platform.device.setKeepAwake(true)
 
   function getWriter (sessionId) {
@@ -61,7 +62,7 @@ export function createLocalCapture ({ platform, sessionLibrary, deviceMonitor, g
   function stopTake (command) {
     const { sessionId } = command
     if (writers.has(sessionId)) {
-      takes.find((take) => take.sessionId === sessionId)?.stopAt(command)
+      findTake(sessionId)?.stopAt(command)
     } else {
       getWriter(sessionId)
       reporter.emitReport(createMissedTakeReport(sessionId))

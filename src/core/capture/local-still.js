@@ -1,22 +1,28 @@
 // One still on this phone: the scheduled grid frame, then the detail shot. Each has its own measured time.
 
 import { createTaskQueue } from '#core/common/task-queue.js'
+import { waitUntil } from '#core/common/waiting.js'
 import { getGridTimeNs } from '#core/phase/frame-grid.js'
 import { getStillDirectory, getStillFiles } from '#core/sessions/package-layout.js'
 
 import { addDevices, applyReport, createSession } from './session-updates.js'
+
+const TAKE_PACKAGE_TIMEOUT_MS = 2000
 
 const MISSING_DETAIL_MESSAGES = {
   logProfile: (name) => `${name} saved the sync frame only: it can't take a detail shot while recording log.`,
   cameraError: (name) => `${name} saved the sync frame only: its detail shot failed.`
 }
 
-export function createStillCapture ({ platform, deviceMonitor, cameraController, frameTiming, reporter, rig, getWriter }) {
-  const { fileSystem, recorder } = platform
+export function createStillCapture ({ platform, deviceMonitor, cameraController, frameTiming, reporter, rig, getWriter, isTakeOpen }) {
+  const { clock, fileSystem, recorder } = platform
   const enqueueTask = createTaskQueue()
 
+  // A take creates its own package, which a still that follows its start at once must wait for.
   // A stills-only package is created by its first still, and again if the user has removed it since.
   async function openPackage (command, writer) {
+    const isPackageDecided = () => writer.getLocation() !== null || !isTakeOpen(command.sessionId)
+    if (!await waitUntil(clock, isPackageDecided, TAKE_PACKAGE_TIMEOUT_MS)) throw new Error('The take had not started.')
     const location = writer.getLocation()
     if (location !== null && await fileSystem.stat(location.directory) !== null) {
       writer.update((session) => addDevices(session, command.devices))

@@ -50,6 +50,15 @@ test('a still during a take is stored in that take, on one of its frames', async
   expect(readFrames().map(({ rigTimeNs }) => rigTimeNs)).toContain(session.stills[0].syncCaptureNs)
 })
 
+test('a still that arrives together with its start is stored in that take', async () => {
+  const [leader, left] = await createRig(world)
+  left.delayDelivery(1000)
+  await startRecording(world, leader, 400)
+  await takeStill(leader)
+  await stopRecording(world, leader)
+  expect(readPackages(world, left).map(({ session }) => [session.kind, session.stills.length])).toEqual([['take', 1]])
+})
+
 test('every phone saves the grid frame of the trigger, and a later detail shot', async () => {
   const phones = await createRig(world, { followers: [{}, { model: PHONE_MODELS.iphone15 }] })
   await takeStill(phones[0])

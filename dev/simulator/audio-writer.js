@@ -2,10 +2,11 @@
 
 import { Buffer } from 'buffer'
 
-import { NS_PER_S } from '#core/common/units.js'
+import { NS_PER_MS, NS_PER_S } from '#core/common/units.js'
 import { BYTES_PER_SAMPLE, SAMPLE_RATE_HZ, getSamples } from './microphone.js'
 
 const HEADER_BYTES = 44
+const PRE_ROLL_NS = 20 * NS_PER_MS
 const BUFFER_SAMPLE_COUNT = SAMPLE_RATE_HZ / 10
 
 function encodeHeader (dataBytes) {
@@ -25,7 +26,8 @@ function encodeHeader (dataBytes) {
   return header
 }
 
-export function createAudioWriter ({ files, startHostTimeNs, toRigTimeNs }) {
+export function createAudioWriter ({ files, toRigTimeNs }) {
+  let startHostTimeNs = null
   let sampleCount = 0
   const getHostTimeNs = (sampleIndex) => Math.round(startHostTimeNs + sampleIndex / SAMPLE_RATE_HZ * NS_PER_S)
 
@@ -38,11 +40,14 @@ export function createAudioWriter ({ files, startHostTimeNs, toRigTimeNs }) {
     sampleCount += BUFFER_SAMPLE_COUNT
   }
 
+  // The first call starts the audio, shortly before `hostTimeNs`.
   function writeUntil (hostTimeNs) {
+    startHostTimeNs ??= hostTimeNs - PRE_ROLL_NS
     while (getHostTimeNs(sampleCount) <= hostTimeNs) writeBuffer()
   }
 
   files.writeMedia('audio.wav', 0, encodeHeader(0))
+  files.createEmptyFile('audio.jsonl')
 
   return {
     writeUntil,

@@ -1,13 +1,15 @@
-// Exposure, white balance and focus. Each automatic mode moves to its target in SETTLE_TIME_NS, and each
-// phone meters the same scene slightly differently.
+// Exposure, white balance and focus. Each automatic mode reacts late and then moves to its target in SETTLE_TIME_NS.
+// Each phone meters the same scene slightly differently, and a value reads back near what was set, not equal to it.
 
 import { clamp } from '#core/common/math.js'
 import { NS_PER_MS } from '#core/common/units.js'
 
 const SETTLE_TIME_NS = 400 * NS_PER_MS
+const REACTION_TIME_NS = 60 * NS_PER_MS
 const F_NUMBER = 1.78
 const PREFERRED_SHUTTER_S = 1 / 60
 const SHUTTER_STEP_S = 1e-6
+const WB_READBACK_ERROR_K = 0.3
 export const MIN_SHUTTER_S = 1 / 24000
 export const DEFAULT_SCENE_EV = 6
 const SCENE = { wbK: 5200, tint: 4, focus: 0.62 }
@@ -16,12 +18,12 @@ const getExposureEv = ({ iso, shutterS }) => Math.log2(F_NUMBER ** 2 / shutterS 
 
 function createSettlingValue (scheduler, initialValue) {
   let transition = { startValue: initialValue, endValue: initialValue, startNs: -Infinity }
-  const getProgress = () => Math.min(1, (scheduler.getTimeNs() - transition.startNs) / SETTLE_TIME_NS)
+  const getProgress = () => clamp((scheduler.getTimeNs() - transition.startNs) / SETTLE_TIME_NS, 0, 1)
   const getValue = () => transition.endValue + (transition.startValue - transition.endValue) * (1 - getProgress()) ** 2
   return {
     getValue,
-    isSettling: () => getProgress() < 1,
-    settleTo (endValue) { transition = { startValue: getValue(), endValue, startNs: scheduler.getTimeNs() } },
+    isSettling: () => getProgress() > 0 && getProgress() < 1,
+    settleTo (endValue) { transition = { startValue: getValue(), endValue, startNs: scheduler.getTimeNs() + REACTION_TIME_NS } },
     jumpTo (value) { transition = { startValue: value, endValue: value, startNs: -Infinity } }
   }
 }
@@ -50,7 +52,7 @@ export function createCameraControls ({ scheduler, model, meteringErrors, getSce
   }
 
   function setExposure (exposure) {
-    customExposure = exposure && { iso: exposure.iso, shutterS: Math.round(exposure.shutterS / SHUTTER_STEP_S) * SHUTTER_STEP_S }
+    customExposure = exposure && { iso: Math.fround(exposure.iso), shutterS: Math.round(exposure.shutterS / SHUTTER_STEP_S) * SHUTTER_STEP_S }
     if (customExposure) exposureEv.jumpTo(getExposureEv(customExposure))
     updateMetering()
   }
@@ -62,7 +64,7 @@ export function createCameraControls ({ scheduler, model, meteringErrors, getSce
 
   function setWhiteBalance (whiteBalance) {
     if (whiteBalance) {
-      wbK.jumpTo(clamp(whiteBalance.wbK, model.minWbK, model.maxWbK))
+      wbK.jumpTo(clamp(whiteBalance.wbK, model.minWbK, model.maxWbK) + WB_READBACK_ERROR_K)
       tint.jumpTo(whiteBalance.tint)
     } else {
       wbK.settleTo(SCENE.wbK + meteringErrors.wbK)
@@ -72,7 +74,7 @@ export function createCameraControls ({ scheduler, model, meteringErrors, getSce
 
   function setFocus (lensPosition) {
     if (lensPosition === null) focus.settleTo(SCENE.focus + meteringErrors.focus)
-    else focus.jumpTo(lensPosition)
+    else focus.jumpTo(Math.fround(lensPosition))
   }
 
   function resetToAuto (fps) {

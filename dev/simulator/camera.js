@@ -32,7 +32,7 @@ function selectConfiguration ({ model, clip, request: { fps, depthOn, logProfile
     minIso: model.minIso,
     maxIso: model.maxIso,
     ...FIXED_RANGES,
-    supportsDetailShot: !isLog || model.supportsDetailShotInLog
+    supportsDetailShot: !isLog
   }
 }
 
@@ -67,7 +67,7 @@ export function createCamera ({ appProcess, captureSession, controls, model, cli
 
   function stopSession () {
     endGenlock()
-    captureSession.stop()
+    captureSession.detach()
   }
 
   async function configure (request) {

@@ -42,11 +42,16 @@ export function createCaptureSession ({ scheduler, hostClock, appProcess, contro
     else reportInterruption(interruptionReason)
   }
 
-  // `reason` becomes the `endReason` of a running take.
-  function stop (reason = 'error') {
+  function stop () {
     configuration = null
     sensor.stop()
-    stopEmitter.emit(reason)
+    stopEmitter.emit('error')
+  }
+
+  // The app's own stop ends a reported interruption, although its cause can last.
+  function detach () {
+    if (configuration !== null && interruptionReason !== null) reportInterruption(null)
+    stop()
   }
 
   function fail () {
@@ -68,7 +73,8 @@ export function createCaptureSession ({ scheduler, hostClock, appProcess, contro
   function resume () {
     if (interruptionReason === null) return
     interruptionReason = null
-    if (isRunning()) sensor.start(configuration.fps)
+    if (!isRunning()) return
+    sensor.start(configuration.fps)
     reportInterruption(null)
   }
 
@@ -81,6 +87,7 @@ export function createCaptureSession ({ scheduler, hostClock, appProcess, contro
     sensor,
     start,
     stop,
+    detach,
     interrupt,
     resume,
     isRunning,
@@ -90,6 +97,7 @@ export function createCaptureSession ({ scheduler, hostClock, appProcess, contro
     dropFrames (count) { faults.droppedFrameCount += count },
     dropDepthFrames (count) { faults.droppedDepthFrameCount += count },
     onFrame: frameEmitter.subscribe,
+    // The listener receives the `endReason` for a running take.
     onStop: stopEmitter.subscribe,
     onInterruption: interruptionEvent.subscribe
   }

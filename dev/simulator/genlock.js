@@ -4,24 +4,31 @@ import { NS_PER_S } from '#core/common/units.js'
 import { assertState } from './assertions.js'
 
 const CALIBRATION_MS = 1000
+const POLL_DELAY_MS = 100
 
 export function createGenlock ({ appProcess, captureSession, model, conditions, isRecording }) {
   const changeEvent = appProcess.createEvent()
   let followedFps = null
   let calibrationTimerId
   let status = getIdleStatus()
+  let reportedStatus = status
 
   function getIdleStatus () {
     if (!model.supportsGenlock) return 'unsupported'
     return conditions.genlockSignal === null ? 'notConnected' : 'ready'
   }
 
+  // The phone polls the accessory, so `onChange` is late and can skip a short-lived status.
+  function reportStatus () {
+    if (status !== reportedStatus) changeEvent.emit(status)
+    reportedStatus = status
+  }
+
   function setStatus (newStatus) {
     appProcess.clock.clearTimeout(calibrationTimerId)
     captureSession.sensor.setSignalPeriod(newStatus === 'locked' ? NS_PER_S / followedFps : null)
-    if (newStatus === status) return
     status = newStatus
-    changeEvent.emit(status)
+    appProcess.runAfter(POLL_DELAY_MS, reportStatus)
   }
 
   function endFollowing () {

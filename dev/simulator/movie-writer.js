@@ -12,7 +12,7 @@ const FILE_TYPE_BOX = encodeBox('ftyp', Buffer.from('qt  \0\0\0\0qt  '))
 const OPEN_MEDIA_HEADER = Buffer.concat([encodeBox('wide'), encodeBoxHeader('mdat', 0)])
 
 // `write(offset, bytes)` receives each write in order. `video` is `{ sampleDescription, width, height }`, as in a clip.
-export function createMovieWriter ({ write, video, rotationDegrees = 90, timescale = 1e6, fragmentDurationS = 0.5 }) {
+export function createMovieWriter ({ write, video, rotationDegrees = 90, timescale = 1e6, fragmentDurationS = 0.5, firstFragmentDurationS = fragmentDurationS }) {
   const track = { ...video, rotationDegrees, timescale }
   const chunks = []
   let sizeBytes = 0
@@ -60,7 +60,7 @@ export function createMovieWriter ({ write, video, rotationDegrees = 90, timesca
     } else {
       chunks.at(-1).at(-1).duration = time - lastSampleTime
     }
-    if (time - fragmentStartTime >= fragmentDurationS * timescale) {
+    if (time - fragmentStartTime >= (chunks.length === 1 ? firstFragmentDurationS : fragmentDurationS) * timescale) {
       endFragment()
       startFragment(time)
     }

@@ -2,19 +2,21 @@
 
 import { NS_PER_S } from '#core/common/units.js'
 import { assertBoolean, assertInRange, assertState } from './assertions.js'
-import { getLevelDb } from './microphone.js'
+import { SAMPLE_RATE_HZ, getLevelDb } from './microphone.js'
 import { createTakeFiles } from './take-files.js'
 import { createTakeWriter } from './take-writer.js'
 
 const PREPARE_DELAY_MS = 60
 const FINISH_DELAY_MS = 40
 const FRAME_TIMEOUT_NS = NS_PER_S
+const AUDIO_BUFFER_NS = 1024 / SAMPLE_RATE_HZ * NS_PER_S
 const TIMING_FIELDS = ['hostAnchorNs', 'rigAnchorNs', 'rate', 'gridOriginNs', 'periodNs']
 
 export function createRecorder ({ scheduler, hostClock, appProcess, captureSession, clip, fileSystem, random, recordsMedia }) {
   const takeEndEvent = appProcess.createEvent()
   let timing = null
   let take = null
+  let meteredBufferIndex = null
 
   const scheduleFrameTimeout = (hostTimeNs, callback) => scheduler.scheduleAt(hostClock.toTrueTimeNs(hostTimeNs + FRAME_TIMEOUT_NS), callback)
   const isRecording = () => take?.state === 'preparing' || take?.state === 'recording'
@@ -98,12 +100,20 @@ export function createRecorder ({ scheduler, hostClock, appProcess, captureSessi
 
   async function captureSyncFrame ({ directory, hostTimeNs }) {
     assertInRange('hostTimeNs', hostTimeNs)
+    assertState(captureSession.getConfiguration() !== null, 'recorder.captureSyncFrame requires a configured camera')
     const frame = await waitForFrame(hostTimeNs)
     await assertDirectory(directory)
     const clipFrameIndex = frame.sensorFrameIndex % clip.frameCount
     await fileSystem.writeBytes(`${directory}/sync.jpg`, 0, clip.syncFrames[clipFrameIndex])
     if (frame.hasDepth) await fileSystem.writeBytes(`${directory}/depth.exr`, 0, clip.depthFrames[clipFrameIndex])
     return { hostTimeNs: frame.hostTimeNs, hasDepth: frame.hasDepth }
+  }
+
+  // Null unless an audio buffer has arrived since the last call.
+  function getAudioLevelDb () {
+    const previousBufferIndex = meteredBufferIndex
+    meteredBufferIndex = Math.floor(scheduler.getTimeNs() / AUDIO_BUFFER_NS)
+    return captureSession.isRunning() && meteredBufferIndex !== previousBufferIndex ? getLevelDb(scheduler.getTimeNs()) : null
   }
 
   captureSession.onStop(endTake)
@@ -121,7 +131,7 @@ export function createRecorder ({ scheduler, hostClock, appProcess, captureSessi
       releaseTake,
       onTakeEnd: takeEndEvent.subscribe,
       getProgress: () => take?.state === 'recording' ? take.writer.getProgress() : null,
-      getAudioLevelDb: () => captureSession.isRunning() ? getLevelDb(scheduler.getTimeNs()) : null
+      getAudioLevelDb
     },
     isRecording,
     failWriter () {

@@ -18,6 +18,7 @@ export function createTakeFiles ({ fileSystem, directory, recordsMedia, onError 
 
   return {
     makeDirectory: (name) => startWrite(() => fileSystem.makeDirectory(`${directory}/${name}`)),
+    createEmptyFile: (name) => startWrite(() => fileSystem.appendText(`${directory}/${name}`, '')),
     appendLine: (name, record) => startWrite(() => fileSystem.appendText(`${directory}/${name}`, `${JSON.stringify(record)}\n`)),
     replaceJson: (name, value) => startWrite(() => fileSystem.replaceText(`${directory}/${name}`, JSON.stringify(value, null, 2))),
     writeMedia (name, offset, bytes) {

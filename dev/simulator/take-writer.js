@@ -7,15 +7,16 @@ import { getCalibration } from './calibration.js'
 import { CLIP_ROTATION_DEGREES } from './clip-loader.js'
 import { createMovieWriter } from './movie-writer.js'
 
-const AUDIO_LEAD_NS = 20 * NS_PER_MS
+// The timescale and the short first fragment are those of the native writer.
+const MOVIE_OPTIONS = { rotationDegrees: CLIP_ROTATION_DEGREES, timescale: 240000, firstFragmentDurationS: 0.1 }
 const MIN_MATTE_DURATION_NS = 15 * NS_PER_MS
 const MAX_MATTE_DURATION_NS = 35 * NS_PER_MS
 
 export function createTakeWriter ({ files, clip, configuration, matteOn, recordsMedia, startHostTimeNs, getTiming, random }) {
   const video = configuration.logProfile ? clip.logVideo : clip.video
-  const movieWriter = createMovieWriter({ write: (offset, bytes) => files.writeMedia('video.mov', offset, bytes), video, rotationDegrees: CLIP_ROTATION_DEGREES })
+  const movieWriter = createMovieWriter({ ...MOVIE_OPTIONS, video, write: (offset, bytes) => files.writeMedia('video.mov', offset, bytes) })
   const counts = { frameCount: 0, droppedFrameCount: 0, depthFrameCount: 0, matteFrameCount: 0 }
-  let audioWriter = null
+  const audioWriter = createAudioWriter({ files, toRigTimeNs })
   let firstLine = null
   let lastLine = null
   let matteBusyUntilNs = 0
@@ -73,13 +74,13 @@ export function createTakeWriter ({ files, clip, configuration, matteOn, records
     const line = createLine(frame)
     if (firstLine === null) {
       firstLine = line
-      audioWriter = createAudioWriter({ files, startHostTimeNs: line.hostTimeNs - AUDIO_LEAD_NS, toRigTimeNs })
       files.writeMedia('poster.jpg', 0, clip.poster)
     }
     const isFirstDepthFrame = line.hasDepth && counts.depthFrameCount === 0
     if (line === firstLine || isFirstDepthFrame) files.replaceJson('calibration.json', getCalibration({ camera: clip.camera, hasDepth: line.hasDepth }))
-    if (recordsMedia) writeMedia(line)
+    // As on the phone, a line precedes its sample, so that no sample on disk lacks its line.
     files.appendLine('frames.jsonl', line)
+    if (recordsMedia) writeMedia(line)
     audioWriter.writeUntil(line.hostTimeNs)
     lastLine = line
     counts.frameCount++
@@ -97,7 +98,7 @@ export function createTakeWriter ({ files, clip, configuration, matteOn, records
     }
     return {
       ...counts,
-      audioSampleCount: audioWriter?.getSampleCount() ?? 0,
+      audioSampleCount: audioWriter.getSampleCount(),
       firstRigTimeNs: firstLine?.rigTimeNs ?? null,
       lastRigTimeNs: lastLine?.rigTimeNs ?? null,
       firstRigFrameIndex: firstLine?.rigFrameIndex ?? null,
@@ -105,6 +106,7 @@ export function createTakeWriter ({ files, clip, configuration, matteOn, records
     }
   }
 
+  files.createEmptyFile('frames.jsonl')
   if (configuration.depthOn) files.makeDirectory('depth')
   if (matteOn) files.makeDirectory('matte')
 

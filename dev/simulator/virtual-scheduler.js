@@ -6,6 +6,7 @@ import { createTimerQueue } from './timer-queue.js'
 
 const START_UTC_MS = Date.UTC(2027, 0, 10, 14, 32, 5)
 const DEFAULT_TIMEOUT_MS = 60000
+const MAX_SIMULTANEOUS_TIMER_COUNT = 100000
 
 // Bound at load, so that a test's fake timers do not stop the simulation.
 const { setImmediate } = globalThis
@@ -19,9 +20,12 @@ export function createVirtualScheduler ({ flushPromises = waitForImmediate } = {
   // Returns whether `shouldStop` returned true before `durationMs` had passed.
   async function runTimers (durationMs, shouldStop) {
     const endNs = nowNs + durationMs * NS_PER_MS
+    let simultaneousTimerCount = 0
     await flushPromises()
     while (!shouldStop()) {
       const nextTimeNs = timerQueue.getNextTimeNs()
+      simultaneousTimerCount = nextTimeNs > nowNs ? 0 : simultaneousTimerCount + 1
+      if (simultaneousTimerCount > MAX_SIMULTANEOUS_TIMER_COUNT) throw new Error(`Livelock: ${MAX_SIMULTANEOUS_TIMER_COUNT} timers ran at ${nowNs} ns`)
       nowNs = Math.max(nowNs, Math.min(nextTimeNs, endNs))
       if (nextTimeNs > endNs) return shouldStop()
       timerQueue.runNextTimer()

@@ -46,6 +46,7 @@ describe('camera', () => {
     await world.advanceTime(1000)
     const { iso } = camera.getValues()
     phone.setSceneEv(phone.getConditions().sceneEv - 1)
+    await world.advanceTime(100)
     expect(camera.getValues().isAdjusting).toBe(true)
     await world.advanceTime(1000)
     expect(camera.getValues()).toMatchObject({ iso: expect.closeTo(2 * iso), isAdjusting: false })

@@ -32,6 +32,13 @@ test('a cancelled timer does not run', async () => {
   expect(callback).not.toHaveBeenCalled()
 })
 
+test('timers that never let time advance are reported as a livelock', async () => {
+  const scheduler = createVirtualScheduler({ flushPromises: () => {} })
+  const scheduleAgain = () => scheduler.scheduleAt(0, scheduleAgain)
+  scheduleAgain()
+  await expect(scheduler.advanceTime(1)).rejects.toThrow('Livelock')
+})
+
 test('waitUntil rejects at its timeout', async () => {
   await expect(createVirtualScheduler().waitUntil(() => false, { timeoutMs: 500 })).rejects.toThrow('after 500 ms')
 })

@@ -46,9 +46,11 @@ export async function requestAdmission (world, joinCode, phoneOptions) {
   return follower
 }
 
-export const waitForAlignment = (world, leader) => world.waitUntil(
-  () => leader.getState().rig.members.every(({ isLeader, phaseStatus, sync }) => isLeader || (phaseStatus === 'aligned' && sync.badge !== 'noData'))
-)
+// One `perform` renders once, where `world.waitUntil` would render each readout of these seconds.
+function waitForAlignment (world, leader) {
+  const isAligned = ({ isLeader, phaseStatus, sync }) => isLeader || (phaseStatus === 'aligned' && sync.badge !== 'noData')
+  return world.perform(() => world.scheduler.waitUntil(() => leader.getState().rig.members.every(isAligned)))
+}
 
 // A leader named Front in its viewfinder, and an aligned follower named Left.
 export async function formRigOfTwo (world, { leaderOptions, followerOptions } = {}) {

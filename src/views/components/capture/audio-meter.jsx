@@ -18,9 +18,9 @@ function getSegmentColor (segmentLevelDb, levelDb) {
 
 export function AudioMeter () {
   const theme = useTheme()
-  const levelDb = useSelector((state) => state.capture.audioLevelDb)
+  const levelDb = useSelector(({ capture }) => capture.audioLevelDb === null ? null : Math.round(capture.audioLevelDb))
   return (
-    <View accessible accessibilityLabel='Microphone level' aria-valuetext={levelDb === null ? 'No signal' : `${Math.round(levelDb)} decibels`} style={styles.meter}>
+    <View accessible accessibilityLabel='Microphone level' aria-valuetext={levelDb === null ? 'No signal' : `${levelDb} decibels`} style={styles.meter}>
       <ReadoutText variant='caption' color='textSecondary' maxFontSizeMultiplier={DENSE_FONT_SCALE} style={styles.label}>Mic</ReadoutText>
       {SEGMENT_LEVELS_DB.map((segmentLevelDb) => <View key={segmentLevelDb} style={[styles.segment, { backgroundColor: theme[getSegmentColor(segmentLevelDb, levelDb)] }]} />)}
     </View>

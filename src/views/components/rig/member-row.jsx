@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal'
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { SPACING } from '#styles/spacing.js'
@@ -13,28 +15,36 @@ import { joinDetails, joinSpoken } from '#views/format/text-format.js'
 import { formatOffset } from '#views/format/time-format.js'
 import { useTimeUnit } from '#views/hooks/use-time-unit.js'
 
-export function MemberRow ({ member, isRigRecording, onPress }) {
-  const timeUnit = useTimeUnit()
+function describeMember (member, isRigRecording, timeUnit) {
   const { device, sync, isLeader } = member
   const isLost = member.status === 'lost'
   const thermal = THERMAL_WORDS[device.thermal]
   const problem = getMemberProblem(member, isRigRecording)
   const roleBadge = isLeader ? { label: 'Leader' } : SYNC_BADGES[sync.badge]
-  const badge = isLost ? problem : roleBadge
-  const problemText = isLost || problem === thermal ? null : problem?.label
-  const offsetText = isLeader || isLost || sync.clockOffsetUs === null ? null : formatOffset(sync.clockOffsetUs, timeUnit)
-  const modelText = formatModel(device)
-  const conditionText = joinDetails([`${isLost ? 'Last seen with' : 'Battery'} ${formatPercent(device.batteryPct)}`, formatSize(device.freeBytes)])
+  return {
+    deviceId: device.id,
+    displayName: device.displayName,
+    badge: isLost ? problem : roleBadge,
+    offsetText: isLeader || isLost || sync.clockOffsetUs === null ? null : formatOffset(sync.clockOffsetUs, timeUnit),
+    modelText: formatModel(device),
+    conditionText: joinDetails([`${isLost ? 'Last seen with' : 'Battery'} ${formatPercent(device.batteryPct)}`, formatSize(device.freeBytes)]),
+    thermal,
+    // Loss and heat already appear above.
+    otherProblem: isLost || problem === thermal ? null : problem
+  }
+}
 
+// A member changes with each readout, and its text far less often.
+const MemberRowContent = memo(function MemberRowContent ({ deviceId, displayName, badge, offsetText, modelText, conditionText, thermal, otherProblem, onSelect }) {
   return (
     <Touchable
-      accessibilityLabel={device.displayName}
-      aria-valuetext={joinSpoken([badge.label, offsetText, problemText, modelText, conditionText, thermal.label])}
-      onPress={onPress}
+      accessibilityLabel={displayName}
+      aria-valuetext={joinSpoken([badge.label, offsetText, otherProblem?.label, modelText, conditionText, thermal.label])}
+      onPress={() => onSelect(deviceId)}
       style={styles.row}
     >
       <View style={styles.line}>
-        <Text variant='bodyBold' style={styles.text}>{device.displayName}</Text>
+        <Text variant='bodyBold' style={styles.text}>{displayName}</Text>
         <Badge {...badge} />
       </View>
       <View style={styles.line}>
@@ -45,9 +55,15 @@ export function MemberRow ({ member, isRigRecording, onPress }) {
         <Text variant='detail' color='textSecondary' style={styles.text}>{conditionText} · <Text variant='detail' color={thermal.color}>{thermal.label}</Text></Text>
         <Icon name='chevronRight' size={12} color='textSecondary' />
       </View>
-      {Boolean(problemText) && <Text variant='detail' color={problem.color}>{problemText}</Text>}
+      {otherProblem !== null && <Text variant='detail' color={otherProblem.color}>{otherProblem.label}</Text>}
     </Touchable>
   )
+}, isEqual)
+
+// `member` is an entry of `rig.members`, and `onSelect` receives its device id.
+export function MemberRow ({ member, isRigRecording, onSelect }) {
+  const timeUnit = useTimeUnit()
+  return <MemberRowContent {...describeMember(member, isRigRecording, timeUnit)} onSelect={onSelect} />
 }
 
 const styles = StyleSheet.create({

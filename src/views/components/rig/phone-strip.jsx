@@ -1,5 +1,6 @@
-// Every phone of the rig in one line. A phone with a problem moves to the front, where it needs no scrolling.
+// Every phone of the rig in one line. In a line that scrolls, a phone with a problem moves to the front.
 
+import { memo } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
@@ -19,49 +20,54 @@ const MAX_UNSCROLLED_COUNT = 4
 const SCROLLED_CELL_WIDTH = 88
 const PROBLEM_RANKS = { error: 2, warning: 1 }
 
-const getProblemRank = ({ problem }) => PROBLEM_RANKS[problem?.color] ?? 0
+const getProblemRank = ({ hasProblem, color }) => hasProblem ? PROBLEM_RANKS[color] : 0
 
-function describeMember ({ isLeader, sync }, timeUnit) {
+function describeSync ({ isLeader, sync }, timeUnit) {
   if (isLeader) return { label: 'Leader', color: 'textSecondary' }
   if (sync.badge !== 'good') return SYNC_BADGES[sync.badge]
   return { label: formatOffset(sync.clockOffsetUs, timeUnit), color: 'textSecondary' }
 }
 
-function PhoneCell ({ member, problem, onPress, style }) {
-  const theme = useTheme()
-  const timeUnit = useTimeUnit()
-  const { label, color } = problem ?? describeMember(member, timeUnit)
+function getCellProps (member, isRigRecording, timeUnit) {
+  const problem = getMemberProblem(member, isRigRecording)
   const isRecording = member.status !== 'lost' && member.takeStatus === 'recording'
+  return { deviceId: member.device.id, displayName: member.device.displayName, ...(problem ?? describeSync(member, timeUnit)), hasProblem: problem !== null, isRecording }
+}
+
+// Its props are primitives, so a readout renders only the cells whose text changed.
+const PhoneCell = memo(function PhoneCell ({ deviceId, displayName, label, color, hasProblem, isRecording, onSelect, style }) {
+  const theme = useTheme()
   return (
     <Touchable
-      accessibilityLabel={member.device.displayName}
+      accessibilityLabel={displayName}
       aria-valuetext={joinSpoken([label, isRecording && 'Recording'])}
-      onPress={onPress}
-      style={[styles.cell, { backgroundColor: theme.surfaceSunken, borderColor: theme[problem?.color ?? 'surfaceSunken'] }, style]}
+      onPress={() => onSelect(deviceId)}
+      style={[styles.cell, { backgroundColor: theme.surfaceSunken, borderColor: hasProblem ? theme[color] : theme.surfaceSunken }, style]}
     >
       <View style={styles.line}>
         <Icon name={isRecording ? 'dot' : 'ring'} size={9} color={isRecording ? 'accent' : 'textSecondary'} />
-        <NameText variant='caption' maxFontSizeMultiplier={DENSE_FONT_SCALE} style={styles.name}>{member.device.displayName}</NameText>
+        <NameText variant='caption' maxFontSizeMultiplier={DENSE_FONT_SCALE} style={styles.name}>{displayName}</NameText>
       </View>
       <ReadoutText variant='caption' color={color} maxFontSizeMultiplier={DENSE_FONT_SCALE}>{label}</ReadoutText>
     </Touchable>
   )
-}
+})
 
 // `onSelect` receives a device id, or nothing for the whole rig.
 export function PhoneStrip ({ onSelect }) {
   const theme = useTheme()
   const members = useSelector((state) => state.rig.members)
   const isRigRecording = useSelector(selectIsRigRecording)
-  const cells = members.map((member) => ({ member, problem: getMemberProblem(member, isRigRecording) }))
-  const problemCount = cells.filter(({ problem }) => problem !== null).length
+  const timeUnit = useTimeUnit()
+  const cells = members.map((member) => getCellProps(member, isRigRecording, timeUnit))
+  const problemCount = cells.filter(({ hasProblem }) => hasProblem).length
   const isScrolled = members.length > MAX_UNSCROLLED_COUNT
   if (isScrolled) cells.sort((first, second) => getProblemRank(second) - getProblemRank(first))
 
   return (
     <View style={styles.strip}>
       <ScrollView horizontal scrollEnabled={isScrolled} showsHorizontalScrollIndicator={false} contentContainerStyle={[styles.cells, !isScrolled && styles.fullWidth]}>
-        {cells.map((cell) => <PhoneCell key={cell.member.device.id} {...cell} onPress={() => onSelect(cell.member.device.id)} style={isScrolled ? styles.scrolledCell : styles.sharedCell} />)}
+        {cells.map((cell) => <PhoneCell key={cell.deviceId} {...cell} onSelect={onSelect} style={isScrolled ? styles.scrolledCell : styles.sharedCell} />)}
       </ScrollView>
       <Touchable
         accessibilityLabel='All phones'

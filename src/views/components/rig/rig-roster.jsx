@@ -18,7 +18,7 @@ function MemberList ({ isPaused, onSelectMember }) {
   const isRigRecording = useSelector(selectIsRigRecording)
   return (
     <Section title={`Phones ${members.length} of ${MAX_DEVICE_COUNT}`}>
-      {members.map((member) => <MemberRow key={member.device.id} member={member} isRigRecording={isRigRecording} onPress={() => onSelectMember(member.device.id)} />)}
+      {members.map((member) => <MemberRow key={member.device.id} member={member} isRigRecording={isRigRecording} onSelect={onSelectMember} />)}
       {members.length === 1 && (
         <Text variant='detail' color='textSecondary' style={styles.hint}>On each other phone, tap Join a rig and enter the code. It then asks to be admitted here.</Text>
       )}

@@ -6,11 +6,18 @@ import { confirmTake, startSolo, startTake, stopTake } from '#core/capture/captu
 import { NS_PER_MS } from '#core/common/units.js'
 import { delay, waitUntil } from '#core/common/waiting.js'
 import { admitDevice, joinRig, openRig } from '#core/rig/rig-actions.js'
-import { SESSIONS_DIRECTORY, SESSION_FILE } from '#core/sessions/package-layout.js'
+import { SESSIONS_DIRECTORY } from '#core/sessions/package-layout.js'
+import { readSession } from '#core/sessions/session-file.js'
 
 const STEP_TIMEOUT_MS = 60000
+const REPORT_POLL_INTERVAL_MS = 100
 
 const isAligned = ({ isLeader, status, phaseStatus, sync }) => status === 'admitted' && phaseStatus === 'aligned' && (isLeader || sync.badge !== 'noData')
+
+function hasAllReports ({ deviceId, devices }) {
+  const isLeader = devices.some(({ id, role }) => id === deviceId && role === 'leader')
+  return !isLeader || devices.every(({ stopReason }) => stopReason !== null)
+}
 
 export function createPhoneCommands ({ platform: { clock, fileSystem }, store: { dispatch, getState }, getAdvertisedRig }) {
   const sessionsDirectory = `${fileSystem.documentsDirectory}/${SESSIONS_DIRECTORY}`
@@ -87,10 +94,16 @@ export function createPhoneCommands ({ platform: { clock, fileSystem }, store: {
       return `${sessionsDirectory}/${(await listPackageNames()).find((name) => !earlierPackageNames.includes(name))}`
     },
 
+    // A leader's package is final only when it holds each follower's report.
     async waitForSavedTake () {
       await waitForState('the take to be saved', ({ capture }) => capture.savedTake !== null && capture.take.status === 'idle')
       const directory = `${sessionsDirectory}/${getState().capture.savedTake.directoryName}`
-      return { directory, session: JSON.parse(await fileSystem.readText(`${directory}/${SESSION_FILE}`)) }
+      for (let elapsedMs = 0; elapsedMs < STEP_TIMEOUT_MS; elapsedMs += REPORT_POLL_INTERVAL_MS) {
+        const session = await readSession(fileSystem, directory)
+        if (hasAllReports(session)) return { directory, session }
+        await delay(clock, REPORT_POLL_INTERVAL_MS)
+      }
+      throw new Error(`timed out after ${STEP_TIMEOUT_MS} ms waiting for the followers' reports`)
     }
   }
 }

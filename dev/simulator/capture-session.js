@@ -13,7 +13,6 @@ export function createCaptureSession ({ scheduler, hostClock, appProcess, contro
   const faults = { droppedFrameCount: 0, droppedDepthFrameCount: 0 }
   let configuration = null
   let interruptionReason = null
-  let sensorFrameIndex = 0
 
   const isRunning = () => configuration !== null && interruptionReason === null
   const reportInterruption = (reason) => interruptionEvent.emit({ isInterrupted: reason !== null, reason })
@@ -25,13 +24,12 @@ export function createCaptureSession ({ scheduler, hostClock, appProcess, contro
   }
 
   function deliverFrame ({ startNs, timestampNs }) {
-    sensorFrameIndex++
     const hostTimeNs = hostClock.toHostTimeNs(timestampNs)
     onTrueExposureStart({ trueTimeNs: startNs, hostTimeNs })
     if (consumeFault('droppedFrameCount')) return
     const { iso, shutterS } = controls.getExposure()
     const hasDepth = configuration.depthOn && !consumeFault('droppedDepthFrameCount')
-    frameEmitter.emit({ sensorFrameIndex, hostTimeNs, iso, exposureDurNs: Math.round(shutterS * NS_PER_S), hasDepth })
+    frameEmitter.emit({ trueTimeNs: startNs, hostTimeNs, iso, exposureDurNs: Math.round(shutterS * NS_PER_S), hasDepth })
   }
 
   function start (newConfiguration) {
@@ -93,7 +91,6 @@ export function createCaptureSession ({ scheduler, hostClock, appProcess, contro
     isRunning,
     getConfiguration: () => configuration,
     getInterruptionReason: () => interruptionReason,
-    getSensorFrameIndex: () => sensorFrameIndex,
     dropFrames (count) { faults.droppedFrameCount += count },
     dropDepthFrames (count) { faults.droppedDepthFrameCount += count },
     onFrame: frameEmitter.subscribe,

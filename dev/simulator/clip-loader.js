@@ -2,6 +2,9 @@
 
 import { Buffer } from 'buffer'
 
+import { NS_PER_S } from '#core/common/units.js'
+
+const CLIP_FPS = 30
 export const CLIP_ANGLE_COUNT = 4
 export const CLIP_ROTATION_DEGREES = 90
 
@@ -33,6 +36,9 @@ function parseVideo (bytes, { width, height }) {
   })
   return { sampleDescription: getTable('stsd'), width, height, samples }
 }
+
+// The scene moves in true time, so all phones see the same pose at one instant.
+export const getClipFrameIndex = (clip, trueTimeNs) => Math.floor(trueTimeNs * CLIP_FPS / NS_PER_S) % clip.frameCount
 
 // `readFile(relativePath)` returns a promise of a Uint8Array.
 export async function loadClip (readFile) {

@@ -2,6 +2,7 @@
 
 import { NS_PER_S } from '#core/common/units.js'
 import { assertBoolean, assertInRange, assertState } from './assertions.js'
+import { getClipFrameIndex } from './clip-loader.js'
 import { SAMPLE_RATE_HZ, getLevelDb } from './microphone.js'
 import { createTakeFiles } from './take-files.js'
 import { createTakeWriter } from './take-writer.js'
@@ -10,6 +11,7 @@ const PREPARE_DELAY_MS = 60
 const FINISH_DELAY_MS = 40
 const FRAME_TIMEOUT_NS = NS_PER_S
 const AUDIO_BUFFER_NS = 1024 / SAMPLE_RATE_HZ * NS_PER_S
+const MAX_CLOCK_RATE = 2
 const TIMING_FIELDS = ['hostAnchorNs', 'rigAnchorNs', 'rate', 'gridOriginNs', 'periodNs']
 
 export function createRecorder ({ scheduler, hostClock, appProcess, captureSession, clip, fileSystem, random, recordsMedia }) {
@@ -26,7 +28,8 @@ export function createRecorder ({ scheduler, hostClock, appProcess, captureSessi
   }
 
   function setTiming (newTiming) {
-    for (const name of TIMING_FIELDS) assertInRange(name, newTiming[name])
+    for (const name of TIMING_FIELDS) assertInRange(name, newTiming[name], Number.MIN_SAFE_INTEGER, Number.MAX_SAFE_INTEGER)
+    assertInRange('rate', newTiming.rate, Number.MIN_VALUE, MAX_CLOCK_RATE)
     timing = { ...newTiming }
   }
 
@@ -103,7 +106,7 @@ export function createRecorder ({ scheduler, hostClock, appProcess, captureSessi
     assertState(captureSession.getConfiguration() !== null, 'recorder.captureSyncFrame requires a configured camera')
     const frame = await waitForFrame(hostTimeNs)
     await assertDirectory(directory)
-    const clipFrameIndex = frame.sensorFrameIndex % clip.frameCount
+    const clipFrameIndex = getClipFrameIndex(clip, frame.trueTimeNs)
     await fileSystem.writeBytes(`${directory}/sync.jpg`, 0, clip.syncFrames[clipFrameIndex])
     if (frame.hasDepth) await fileSystem.writeBytes(`${directory}/depth.exr`, 0, clip.depthFrames[clipFrameIndex])
     return { hostTimeNs: frame.hostTimeNs, hasDepth: frame.hasDepth }

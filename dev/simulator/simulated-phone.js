@@ -6,6 +6,7 @@ import { createEmitter } from '#core/common/emitter.js'
 import { NS_PER_MS } from '#core/common/units.js'
 import { assertOneOf } from './assertions.js'
 import { DEFAULT_SCENE_EV, sampleMeteringErrors } from './camera-controls.js'
+import { getClipFrameIndex } from './clip-loader.js'
 import { createPhoneLaunch } from './phone-launch.js'
 import { createRandom } from './random.js'
 import { createScriptedExporter } from './scripted-exporter.js'
@@ -105,7 +106,7 @@ export function createSimulatedPhone ({
     if (!currentLaunch?.captureSession.isRunning()) return null
     const { captureSession, controls } = currentLaunch
     return {
-      clipFrameIndex: captureSession.getSensorFrameIndex() % clip.frameCount,
+      clipFrameIndex: getClipFrameIndex(clip, scheduler.getTimeNs()),
       logProfile: captureSession.getConfiguration().logProfile,
       ...controls.getAppearance()
     }

@@ -13,7 +13,7 @@ const random = createRandom(seed)
 const pick = (items) => items[random.getUint32() % items.length]
 
 const REPLACEMENTS = [
-  null, true, 0, -1, 0.5, 1e9, -1e9, 2 ** 53 - 1, -(2 ** 53 - 1), 1e308, '', ' ', '../..', '__proto__', '\u0000', '😀'.repeat(32), 'x'.repeat(5000), [], [[]], {},
+  null, true, 0, -1, 0.5, 6e7, -6e7, 1e15, -1e15, 2 ** 53 - 1, 1e308, '', ' ', '../..', '__proto__', '\u0000', '😀'.repeat(32), 'x'.repeat(5000), [], [[]], {},
   createTestId(5), '2027-02-31T25:61:61Z', '0000-01-01T00:00:00Z'
 ]
 

@@ -14,6 +14,7 @@ import { selectFormat } from './format-selection.js'
 import { createValueController } from './value-controller.js'
 
 const RESTART_DELAY_NS = 2 * NS_PER_S
+const RESUME_TIMEOUT_MS = 1000
 
 export function createCameraController ({ platform, deviceMonitor, isRig }) {
   const { camera, clock } = platform
@@ -105,11 +106,23 @@ export function createCameraController ({ platform, deviceMonitor, isRig }) {
     return runTask(async () => isLocked || isClosed ? null : captureOutsideLog(path))
   }
 
-  const stopListening = camera.onInterruption(({ reason }) => {
+  function handleInterruption ({ reason }) {
     interruptionReason = reason === 'error' ? null : reason
     if (reason === 'error') markFailed('the camera reported an error')
     if (reason === null) reapplyRequest()
-  })
+  }
+
+  // iOS does not end every microphone interruption. A new configuration does, or reports it again.
+  function restartIfInterrupted () {
+    if (interruptionReason === null || interruptionReason === 'background' || isClosed) return
+    interruptionReason = null
+    restart()
+  }
+
+  const subscriptions = [
+    camera.onInterruption(handleInterruption),
+    platform.device.onAppStateChange((appState) => appState === 'active' && clock.setTimeout(restartIfInterrupted, RESUME_TIMEOUT_MS))
+  ]
 
   return {
     getStatus,
@@ -150,7 +163,7 @@ export function createCameraController ({ platform, deviceMonitor, isRig }) {
 
     close () {
       isClosed = true
-      stopListening()
+      subscriptions.forEach((unsubscribe) => unsubscribe())
       return runTask(() => camera.stop())
     }
   }

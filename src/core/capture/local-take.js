@@ -50,7 +50,7 @@ export function createLocalTake ({ platform, sessionLibrary, deviceMonitor, came
 
   async function startRecorder () {
     const isReady = () => frameTiming.isReady() && cameraController.isIdle() && cameraController.getStatus() !== 'starting'
-    await waitUntil(clock, isReady, READY_TIMEOUT_MS)
+    await waitUntil(clock, () => isReady() || stopReason !== null, READY_TIMEOUT_MS)
     cameraController.lock()
     settings = cameraController.getSettings()
     await createPackage()

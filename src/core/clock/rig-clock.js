@@ -11,6 +11,8 @@ import { NS_PER_S } from '#core/common/units.js'
 // One delayed ping can be wrong by 100 ms, so the first mapping waits for several.
 const MIN_SAMPLE_COUNT = 5
 const SLEW_TIME_CONSTANT_NS = 0.5 * NS_PER_S
+// No oscillator is this far off, so only false samples reach the limit.
+const MAX_SKEW = 1000e-6
 const MAX_IDLE_SLEW = 0.5
 const MAX_RECORDING_SLEW = 100e-6
 
@@ -37,7 +39,7 @@ export function createRigClock () {
     update ({ hostTimeNs, isRecording }) {
       if (sampleCount < MIN_SAMPLE_COUNT) return
       const estimatedRigTimeNs = estimateRigTimeNs(hostTimeNs)
-      const estimatedRate = (estimateRigTimeNs(hostTimeNs + NS_PER_S) - estimatedRigTimeNs) / NS_PER_S
+      const estimatedRate = clamp((estimateRigTimeNs(hostTimeNs + NS_PER_S) - estimatedRigTimeNs) / NS_PER_S, 1 - MAX_SKEW, 1 + MAX_SKEW)
       const rigAnchorNs = mapping ? toRigTimeNs(mapping, hostTimeNs) : Math.round(estimatedRigTimeNs)
       const maxSlew = isRecording ? MAX_RECORDING_SLEW : MAX_IDLE_SLEW
       const slew = clamp((estimatedRigTimeNs - rigAnchorNs) / SLEW_TIME_CONSTANT_NS, -maxSlew, maxSlew)

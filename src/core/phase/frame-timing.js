@@ -11,6 +11,8 @@ import { createPhaseAligner } from './phase-aligner.js'
 import { createPhaseMeter } from './phase-meter.js'
 
 const MAX_PERIOD_DIFFERENCE = 0.02
+// Commands are scheduled 300 ms ahead. A later time is false, and waiting for it would block the phone.
+const MAX_GATE_DELAY_NS = NS_PER_S
 
 const isSameFrameRate = (firstPeriodNs, secondPeriodNs) => Math.abs(firstPeriodNs / secondPeriodNs - 1) < MAX_PERIOD_DIFFERENCE
 
@@ -78,7 +80,7 @@ export function createFrameTiming ({ platform: { camera, clock, recorder }, came
 
   function getSyncMethod () {
     if (genlockController.isLocked()) return 'genlock'
-    return role === 'solo' || isSensorUnresponsive ? 'none' : 'software'
+    return role === 'solo' || isSensorUnresponsive || genlockController.isFollowing() ? 'none' : 'software'
   }
 
   return {
@@ -89,7 +91,7 @@ export function createFrameTiming ({ platform: { camera, clock, recorder }, came
     isReady: () => mapping !== null && grid !== null,
     toRigTimeNs: (hostTimeNs) => toRigTimeNs(mapping, hostTimeNs),
     // Half a period before the frame, so that a small clock error cannot select another one.
-    getGateHostTimeNs: (gridIndex) => toHostTimeNs(mapping, getGridTimeNs(grid, gridIndex - 0.5)),
+    getGateHostTimeNs: (gridIndex) => Math.min(toHostTimeNs(mapping, getGridTimeNs(grid, gridIndex - 0.5)), clock.getHostTimeNs() + MAX_GATE_DELAY_NS),
 
     getStatus () {
       resetAfterFormatChange()

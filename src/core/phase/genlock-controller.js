@@ -7,7 +7,7 @@ const RETRY_DELAY_NS = 5 * NS_PER_S
 const FOLLOWING_STATUSES = ['calibrating', 'locked']
 const FAULT_STATUSES = ['signalLost', 'signalMismatch']
 
-export function createGenlockController ({ platform: { genlock, clock }, cameraController, raiseWarning }) {
+export function createGenlockController ({ platform: { camera, clock, genlock }, cameraController, raiseWarning }) {
   let status = genlock.getStatus()
   let faultStatus = null
   let followedFormat = null
@@ -35,9 +35,11 @@ export function createGenlockController ({ platform: { genlock, clock }, cameraC
   }
 
   // A failed unfollow leaves nothing to undo: the next change of format ends following too.
+  // The frame duration is set again, because following replaced it and Solo does not steer.
   function unfollow () {
     cameraController.runTask(async () => {
       await genlock.unfollow().catch(() => {})
+      if (followedFormat !== null) camera.setFrameDuration(NS_PER_S / followedFormat.fps)
       followedFormat = null
     })
   }
@@ -54,11 +56,13 @@ export function createGenlockController ({ platform: { genlock, clock }, cameraC
     status = nextStatus
     if (status !== 'ready') faultStatus = FAULT_STATUSES.includes(status) ? status : null
     if (status === 'notConnected') mismatchedFps = null
-    if (status === 'signalLost') retryAtNs = clock.getHostTimeNs() + RETRY_DELAY_NS
 
+    // An unplugged accessory can show as `ready` first. So does a change of format, which is not a loss.
+    const hasStoppedFollowing = FOLLOWING_STATUSES.includes(previousStatus) && !FOLLOWING_STATUSES.includes(status)
     if (status === 'signalMismatch') {
       handleMismatch()
-    } else if (status === 'notConnected' || status === 'signalLost') {
+    } else if ((hasStoppedFollowing || status === 'signalLost') && followedFormat === cameraController.getFormat()) {
+      retryAtNs = clock.getHostTimeNs() + RETRY_DELAY_NS
       if (previousStatus === 'locked') raiseWarning('genlockLost', (name) => `${name} lost genlock and continues with software alignment. Check its cable.`)
       unfollow()
     }

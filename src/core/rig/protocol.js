@@ -24,11 +24,14 @@ export const createMessageLimiter = (clock) => createRateLimiter({ clock, maxCou
 
 export const joinCodeSchema = v.pipe(v.string(), v.regex(/^[0-9]{4}$/, 'Enter the 4 digits shown on the leader.'))
 
-const timeSchema = v.pipe(v.number(), v.safeInteger())
+const createIntegerSchema = (maxMagnitude) => v.pipe(v.number(), v.integer(), v.minValue(-maxMagnitude), v.maxValue(maxMagnitude))
+
+// A rig can stay open for 11 days. These bounds keep every time that is derived from a message a safe integer.
+const timeSchema = createIntegerSchema(1e15)
+const gridIndexSchema = createIntegerSchema(6e7)
+const gridSchema = v.object({ originNs: timeSchema, periodNs: v.pipe(frameGridSchema.entries.periodNs, v.maxValue(NS_PER_S / 23)) })
 const measurementSchema = v.nullable(numberSchema)
-// These bounds keep every grid time inside the recorder's 64-bit nanoseconds.
-const gridSchema = v.object({ ...frameGridSchema.entries, originNs: timeSchema })
-const scheduleEntries = { atRigNs: timeSchema, gridIndex: v.pipe(v.number(), v.integer(), v.minValue(-1e9), v.maxValue(1e9)) }
+const scheduleEntries = { atRigNs: timeSchema, gridIndex: gridIndexSchema }
 
 const sessionEntries = {
   sessionId: idSchema,

@@ -120,6 +120,20 @@ describe('after a fault', () => {
     expect(getState(phone).camera.status).toBe('running')
   })
 
+  test('an interruption that the system never ends is cleared when the app becomes active', async () => {
+    let emitInterruption
+    const onInterruption = (listener) => {
+      emitInterruption = listener
+      return () => {}
+    }
+    phone = await createSoloPhone(world, { platformOverrides: ({ camera }) => ({ camera: { ...camera, onInterruption } }) })
+    phone.setAppState('inactive')
+    emitInterruption({ isInterrupted: true, reason: 'call' })
+    phone.setAppState('active')
+    await world.advanceTime(3000)
+    expect(getState(phone).camera.status).toBe('running')
+  })
+
   test('a take whose last writes failed is recoverable without a relaunch', async () => {
     await startRecording(world, phone, 2000)
     phone.failWritesFrom(1)

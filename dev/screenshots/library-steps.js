@@ -1,6 +1,7 @@
 // Steps that fill the session library. Each takes the scenario's API first.
 
 import { captureStill, leaveCaptureMode, startSolo } from '#core/capture/capture-actions.js'
+import { createId } from '#core/common/ids.js'
 
 import { startRecording, stopRecording } from './scenario-steps.js'
 
@@ -38,4 +39,11 @@ export async function recordInterruptedTake (api, phone, durationMs) {
   await phone.dispatch(startSolo())
   await startRecording(api, phone, durationMs)
   await phone.relaunch()
+}
+
+// The viewfinder covers the tabs during a take, so this opens a package as the recorder would, without a take.
+export async function createRecordingPackage (phone, templateDirectory) {
+  const template = JSON.parse(await phone.platform.fileSystem.readText(`${templateDirectory}/session.json`))
+  const session = { ...template, id: createId(phone.platform.device), name: 'Take 2', state: 'recording', endRigTimeNs: null, stopReason: null }
+  await phone.dispatch((dispatch, getState, { sessionLibrary }) => sessionLibrary.createPackage(session))
 }

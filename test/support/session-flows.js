@@ -1,7 +1,7 @@
 // Opens sessions on the phones of an app world (render-app.jsx), and changes their packages
 // as the Files app would.
 
-export { recordAndLeave, recordSoloTake, takeStill } from '#dev/screenshots/library-steps.js'
+export { createRecordingPackage, recordAndLeave, recordSoloTake, takeStill } from '#dev/screenshots/library-steps.js'
 
 export const getSessionsDirectory = (phone) => `${phone.documentsDirectory}/Sessions`
 

@@ -4,7 +4,7 @@ import { deviceChanged } from '#core/device/device-slice.js'
 import { listFailed, operationChanged, selectSessionEntries } from '#core/sessions/sessions-slice.js'
 import { PHONE_MODELS } from '#dev/simulator/phone-models.js'
 
-import { LONG_NAME, editSessionFile, getPackageDirectory, recordAndLeave, recordInterruptedTake, recordSoloTake, takeStill } from '../library-steps.js'
+import { LONG_NAME, createRecordingPackage, editSessionFile, getPackageDirectory, recordAndLeave, recordInterruptedTake, recordSoloTake, takeStill } from '../library-steps.js'
 import { startRecording } from '../scenario-steps.js'
 
 const DAY_MS = 86400000
@@ -42,6 +42,15 @@ export async function list (api) {
   await capture('detail-removed')
 }
 
+export async function recordingPackage (api) {
+  const phone = await api.addPhone()
+  await createRecordingPackage(phone, await recordSoloTake(api, phone))
+  await api.tap('Sessions')
+  await api.capture('list-recording')
+  await api.tap('Take 2,')
+  await api.capture('detail-recording')
+}
+
 export async function unreadableList ({ addPhone, tap, capture }) {
   const phone = await addPhone()
   await tap('Sessions')
@@ -66,6 +75,8 @@ export async function soloDetail (api) {
   })
   await openNewestSession(api, phone)
   await capture('detail')
+  await tap('Playback position')
+  await capture('detail-scrubbed')
   await capture('detail-timing', { scrollTo: 'Dropped frames' })
   await capture('detail-end', { scrollTo: 'In the Files app' })
   await tap('Still 1')
@@ -131,7 +142,9 @@ export async function recovery (api) {
   await capture('recovered')
   await capture('recovered-report', { scrollTo: 'Frames kept' })
 
-  await recordInterruptedTake(api, phone, 0)
+  await recordInterruptedTake(api, phone, 500)
+  const { directoryName, deviceId } = selectSessionEntries(phone.getState())[0]
+  await phone.fileSystem.truncate(`${getPackageDirectory(phone, directoryName)}/${deviceId}/video.mov`, 0)
   await openNewestSession(api, phone)
   await tap('Recover')
   await capture('recovery-failed')

@@ -15,13 +15,13 @@ export function PageTitle ({ title, subtitle, isCompact = false }) {
   )
 }
 
-// Without `onBack`, the button pops the stack. `hasRule` separates it from content that has scrolled under it.
-export function BackHeader ({ label, onBack, action, hasRule }) {
+// `hasRule` separates the header from content that has scrolled under it.
+export function BackHeader ({ label, action, hasRule }) {
   const theme = useTheme()
   const navigation = useNavigation()
   return (
     <View style={[styles.header, { borderColor: hasRule ? theme.border : theme.surface }]}>
-      <TextButton icon='chevronLeft' label={label} accessibilityLabel={`Back to ${label}`} onPress={onBack ?? (() => navigation.goBack())} style={styles.backButton} />
+      <TextButton icon='chevronLeft' label={label} accessibilityLabel={`Back to ${label}`} onPress={() => navigation.goBack()} style={styles.backButton} />
       {action}
     </View>
   )

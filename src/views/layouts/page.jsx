@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { BORDER_WIDTH, SPACING } from '#styles/spacing.js'
 import { useTheme } from '#styles/theme-context.js'
+import { MAX_FONT_SCALE } from '#styles/typography.js'
+import { MaxFontScaleContext } from '#views/components/common/text.jsx'
 import { BackHeader, PageTitle } from '#views/layouts/page-header.jsx'
 
 // The background and the safe area alone, for a page that scrolls its own list.
@@ -17,15 +19,14 @@ export function PageFrame ({ children }) {
 
 // `backLabel` adds a pinned header with `headerAction` at its right. `title` scrolls with the content.
 // `footer` is pinned above the tab bar, or above the keyboard.
-export function Page ({ title, subtitle, backLabel, onBack, headerAction, footer, scrollRef, children }) {
+export function Page ({ title, subtitle, backLabel, headerAction, footer, children }) {
   const theme = useTheme()
   const [isScrolled, setIsScrolled] = useState(false)
   return (
     <PageFrame>
-      {Boolean(backLabel) && <BackHeader label={backLabel} onBack={onBack} action={headerAction} hasRule={isScrolled} />}
+      {Boolean(backLabel) && <BackHeader label={backLabel} action={headerAction} hasRule={isScrolled} />}
       <KeyboardAvoidingView behavior='padding' style={styles.fill}>
         <ScrollView
-          ref={scrollRef}
           keyboardShouldPersistTaps='handled'
           keyboardDismissMode='on-drag'
           scrollEventThrottle={16}
@@ -35,7 +36,11 @@ export function Page ({ title, subtitle, backLabel, onBack, headerAction, footer
           {Boolean(title) && <PageTitle title={title} subtitle={subtitle} isCompact={Boolean(backLabel)} />}
           {children}
         </ScrollView>
-        {Boolean(footer) && <View style={[styles.footer, { borderColor: theme.border }]}>{footer}</View>}
+        {Boolean(footer) && (
+          <View style={[styles.footer, { borderColor: theme.border }]}>
+            <MaxFontScaleContext value={MAX_FONT_SCALE.chrome}>{footer}</MaxFontScaleContext>
+          </View>
+        )}
       </KeyboardAvoidingView>
     </PageFrame>
   )

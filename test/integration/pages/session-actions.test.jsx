@@ -1,5 +1,5 @@
 import { createAppWorld } from '#test/support/render-app.jsx'
-import { openSession, readSessionFile, recordSoloTake, editInFilesApp } from '#test/support/session-flows.js'
+import { createRecordingPackage, editInFilesApp, openSession, readSessionFile, recordSoloTake } from '#test/support/session-flows.js'
 
 const DRIVE_DIRECTORY = '/drive'
 
@@ -125,6 +125,14 @@ test('Delete removes nothing when its question is cancelled', async () => {
   await phone.press('Delete')
   await phone.press('Cancel')
   expect(world.fs.existsSync(directory)).toBe(true)
+})
+
+test.each(['Export', 'Verify', 'Delete'])('%s is disabled, with the reason, while a take is recording', async (name) => {
+  await phone.press('Back to Sessions')
+  await createRecordingPackage(phone, directory)
+  await phone.press(/^Take 2, Recording/)
+  await phone.findByRole('alert', /^Still recording/)
+  expect(phone.screen.getByRole('button', { name })).toBeDisabled()
 })
 
 test('a complete take offers no Recover', () => {

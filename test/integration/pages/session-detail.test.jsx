@@ -2,7 +2,7 @@ import { updateControls } from '#core/camera/camera-actions.js'
 import { leaveCaptureMode, startSolo } from '#core/capture/capture-actions.js'
 import { startRecording } from '#dev/screenshots/scenario-steps.js'
 import { createAppWorld } from '#test/support/render-app.jsx'
-import { openSession, readSessionFile, recordAndLeave, recordSoloTake, takeStill } from '#test/support/session-flows.js'
+import { getSessionsDirectory, listPackageNames, openSession, readSessionFile, recordAndLeave, recordSoloTake, takeStill } from '#test/support/session-flows.js'
 
 let world, phone
 
@@ -61,8 +61,9 @@ test('a warning of the take is listed', async () => {
 
 test('a take without a readable frame fails to recover, with the reason', async () => {
   await phone.dispatch(startSolo())
-  await startRecording(world, phone, 0)
+  await startRecording(world, phone, 500)
   phone.forceQuit()
+  world.fs.truncateSync(`${getSessionsDirectory(phone)}/${listPackageNames(world, phone)[0]}/${phone.getState().settings.deviceId}/video.mov`, 0)
   await phone.relaunchApp()
   await openSession(phone)
   await phone.press('Recover')

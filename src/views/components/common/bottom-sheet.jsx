@@ -15,7 +15,7 @@ export function BottomSheet ({ title, closeLabel = 'Done', onClose, children }) 
     <Overlay onEscape={onClose} onBackdropPress={onClose}>
       <View style={[styles.area, { paddingTop: insets.top + SPACING.sm, paddingLeft: insets.left, paddingRight: insets.right }]}>
         <View role='dialog' accessibilityLabel={title} style={[styles.panel, { backgroundColor: theme.surface, borderColor: theme.border }]}>
-          <View style={styles.header}>
+          <View style={[styles.header, { borderColor: theme.border }]}>
             <PanelTitle variant='label' color='textSecondary' style={styles.title}>{title}</PanelTitle>
             <TextButton label={closeLabel} variant='bodyBold' onPress={onClose} />
           </View>
@@ -31,7 +31,7 @@ export function BottomSheet ({ title, closeLabel = 'Done', onClose, children }) 
 const styles = StyleSheet.create({
   area: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: { width: '100%', maxWidth: 560, maxHeight: '100%', borderTopWidth: BORDER_WIDTH },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.base, paddingHorizontal: SPACING.base, paddingTop: SPACING.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.base, paddingHorizontal: SPACING.base, paddingVertical: SPACING.xxs, borderBottomWidth: BORDER_WIDTH },
   title: { flex: 1 },
-  content: { paddingHorizontal: SPACING.base }
+  content: { paddingHorizontal: SPACING.base, paddingTop: SPACING.md }
 })

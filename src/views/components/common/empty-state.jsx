@@ -18,5 +18,5 @@ export function EmptyState ({ illustration = <RigIllustration size={160} phoneCo
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.base, paddingVertical: SPACING.lg },
-  text: { maxWidth: 288, textAlign: 'center' }
+  text: { maxWidth: 264, textAlign: 'center' }
 })

@@ -18,7 +18,6 @@ const OUTLINE_PATHS = {
   warning: 'M12 3l10 18H2zM12 10v5M12 17.5v.5',
   info: 'M3 3h18v18H3zM12 11v6M12 7.5V8',
   lock: 'M5 11h14v10H5zM8 11V7a4 4 0 0 1 8 0v4',
-  wifi: 'M2 9a15 15 0 0 1 20 0M5.5 12.5a10 10 0 0 1 13 0M9 16a5 5 0 0 1 6 0M12 19.5v.5',
   phone: 'M7 2h10v20H7zM11 5h2',
   image: 'M3 5h18v14H3zM3 16l5-5 4 4 3-3 6 6',
   share: 'M8 9H4v12h16V9h-4M12 15V3M8.5 6L12 2.5 15.5 6',

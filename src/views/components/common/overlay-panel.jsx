@@ -10,7 +10,7 @@ export function PanelTitle (props) {
   return <Text ref={titleRef} accessibilityRole='header' onLayout={focusTitle} {...props} />
 }
 
-// As tall as its content, until the panel is full. A ScrollView grows by default, and Yoga would stretch the panel with it.
+// As tall as its content, until the panel is full.
 export function PanelScrollView (props) {
   return <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps='handled' style={styles.scrollView} {...props} />
 }

@@ -5,13 +5,17 @@ import { Button } from '#views/components/common/button.jsx'
 import { Notice } from '#views/components/common/notice.jsx'
 import { ProgressBar } from '#views/components/common/progress-bar.jsx'
 import { Spinner } from '#views/components/common/spinner.jsx'
+import { Text } from '#views/components/common/text.jsx'
 import { OPERATION_WORDS } from '#views/format/session-words.js'
 
 export function OperationProgress ({ operation, onCancel }) {
   const label = OPERATION_WORDS[operation.kind].running
   return (
     <View style={styles.line}>
-      {operation.progress === null ? <Spinner label={label} style={styles.progress} /> : <ProgressBar label={label} fraction={operation.progress} style={styles.progress} />}
+      <View style={styles.progress}>
+        {operation.progress === null ? <Spinner label={label} /> : <ProgressBar label={label} fraction={operation.progress} />}
+        {operation.progress !== null && <Text variant='caption' color='textSecondary'>Keep Phaseline open until it ends.</Text>}
+      </View>
       {operation.isCancellable && <Button label='Cancel' onPress={onCancel} />}
     </View>
   )
@@ -30,5 +34,5 @@ export function OperationOutcome ({ operation: { kind, status, errorMessage, res
 
 const styles = StyleSheet.create({
   line: { minHeight: CONTROL_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.base },
-  progress: { flex: 1 }
+  progress: { flex: 1, gap: SPACING.xs }
 })

@@ -53,7 +53,7 @@ export function SessionContent ({ entry, detail: { session, posterUri, videoUri,
       {isTake && session.rigId !== null && <SyncReport session={session} onOpenDevice={setOpenDeviceId} />}
       {stills.length > 0 && <StillsGallery session={session} stills={stills} onOpenStill={onOpenStill} />}
       {isTake && <TracksSection title={`${getDeviceName(session, session.deviceId)} · This phone`} session={session} deviceId={session.deviceId} />}
-      {isTake && timeline !== null && <TimingSection session={session} timeline={timeline} />}
+      {isTake && session.state !== 'failed' && timeline !== null && <TimingSection session={session} timeline={timeline} />}
       {session.warnings.length > 0 && <WarningsSection warnings={session.warnings} />}
       {session.state === 'recovered' && session.recovery && <RecoverySection recovery={session.recovery} />}
       <CameraSection settings={session.settings} />

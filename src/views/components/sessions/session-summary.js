@@ -27,7 +27,7 @@ export function formatLibrarySummary (entries) {
 // A package's size is measured when its take ends or is recovered.
 export const formatEntrySize = (entry) => ['recording', 'interrupted'].includes(entry.state) ? null : formatSize(entry.sizeBytes)
 
-export const formatEntryDuration = (entry) => entry.durationNs === null ? null : formatDuration(entry.durationNs / NS_PER_S)
+const formatEntryDuration = (entry) => entry.durationNs === null ? null : formatDuration(entry.durationNs / NS_PER_S)
 
 export const getEntryTitle = (entry) => PROBLEM_TITLES[entry.state] ?? entry.name
 

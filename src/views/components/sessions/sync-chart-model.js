@@ -29,5 +29,5 @@ export function createChartScale (metric, entries) {
   const extentsUs = entries.map((entry) => getMeasurement(metric, entry)).filter(Boolean).map(({ valueUs, boundUs }) => Math.abs(valueUs) + (boundUs ?? 0))
   const maxUs = roundUpToScaleStep(Math.max(metric.goodLimitUs, ...extentsUs))
   const minUs = metric.isSigned ? -maxUs : 0
-  return { minUs, maxUs, getPosition: (valueUs) => (Math.max(minUs, valueUs) - minUs) / (maxUs - minUs) }
+  return { minUs, maxUs, ticksUs: metric.isSigned ? [minUs, 0, maxUs] : [0, maxUs], getPosition: (valueUs) => (Math.max(minUs, valueUs) - minUs) / (maxUs - minUs) }
 }

@@ -33,7 +33,7 @@ function Plot ({ metric, scale, measurement }) {
   return (
     <View style={syncColumnStyles.plot}>
       <PlotSpan start={getPosition(-metric.goodLimitUs)} end={getPosition(metric.goodLimitUs)} color='surfaceSunken' />
-      <PlotSpan start={getPosition(0)} color='border' />
+      {scale.ticksUs.map((tickUs) => <PlotSpan key={tickUs} start={getPosition(tickUs)} color='border' />)}
       {measurement && (
         <>
           <PlotSpan start={getPosition(boundUs ? valueUs - boundUs : Math.min(0, valueUs))} end={getPosition(boundUs ? valueUs + boundUs : Math.max(0, valueUs))} color={color} style={styles.line} />

@@ -14,6 +14,7 @@ import { formatNumber } from '#views/format/number-format.js'
 import { formatInterval } from '#views/format/time-format.js'
 import { useTimeUnit } from '#views/hooks/use-time-unit.js'
 
+const TICK_LABEL_WIDTH = 72
 const METRIC_OPTIONS = Object.entries(SYNC_METRICS).map(([value, { label }]) => ({ value, label }))
 
 const METRIC_DESCRIPTIONS = {
@@ -30,7 +31,9 @@ function Axis ({ metric, scale, timeUnit }) {
     <View aria-hidden style={syncColumnStyles.row}>
       <View style={syncColumnStyles.name} />
       <View style={[syncColumnStyles.plot, styles.axis]}>
-        {[scale.minUs, scale.maxUs].map((valueUs) => <Text key={valueUs} variant='caption' color='textSecondary' allowFontScaling={false}>{formatTick(valueUs)}</Text>)}
+        {scale.ticksUs.map((tickUs) => (
+          <Text key={tickUs} variant='caption' color='textSecondary' allowFontScaling={false} style={[styles.tick, { left: `${scale.getPosition(tickUs) * 100}%` }]}>{formatTick(tickUs)}</Text>
+        ))}
       </View>
       <View style={syncColumnStyles.value} />
     </View>
@@ -67,5 +70,6 @@ export function SyncReport ({ session, onOpenDevice }) {
 
 const styles = StyleSheet.create({
   report: { gap: SPACING.md, paddingVertical: SPACING.sm },
-  axis: { flexDirection: 'row', justifyContent: 'space-between', paddingBottom: SPACING.xxs }
+  axis: { height: 20 },
+  tick: { position: 'absolute', width: TICK_LABEL_WIDTH, marginLeft: -TICK_LABEL_WIDTH / 2, textAlign: 'center' }
 })

@@ -93,7 +93,7 @@ export function TimingSection ({ session, timeline }) {
 const styles = StyleSheet.create({
   lanes: { gap: SPACING.md, paddingVertical: SPACING.sm },
   lane: { gap: SPACING.xs },
-  line: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.base },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.base },
   label: { flexShrink: 1 },
   track: { height: SPACING.md },
   axis: { marginTop: -SPACING.sm }

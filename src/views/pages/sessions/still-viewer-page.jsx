@@ -36,7 +36,7 @@ function ImageChoice ({ label, uri, distanceText, isSelected, onPress }) {
   return (
     <Touchable accessibilityLabel={joinSpoken([label, distanceText])} aria-selected={isSelected} onPress={onPress} style={[styles.choice, { borderColor: theme.border }, isSelected && { borderColor: theme.text, backgroundColor: theme.text }]}>
       <PackageImage uri={uri} style={styles.thumbnail} />
-      <View style={styles.fill}>
+      <View>
         <Text variant='label' color={isSelected ? 'surface' : 'textSecondary'}>{label}</Text>
         <Text variant='detailBold' color={isSelected ? 'surface' : 'text'}>{distanceText}</Text>
       </View>
@@ -56,7 +56,7 @@ function StillImages ({ still }) {
       <ThemeContext value={DARK_THEME}>
         <PackageImage uri={images[selectedIndex].uri} resizeMode='contain' style={styles.picture} />
       </ThemeContext>
-      <View style={styles.line}>
+      <View style={styles.choices}>
         {images.map((image, index) => <ImageChoice key={image.label} {...image} isSelected={index === selectedIndex} onPress={() => setSelectedIndex(index)} />)}
       </View>
       <Text variant='caption' color='textSecondary'>
@@ -100,7 +100,7 @@ export function StillViewerPage ({ navigation, route: { params: { directoryName,
   )
 
   return (
-    <Page backLabel={detail.session.name} headerAction={<Text variant='detail' color='textSecondary' accessibilityRole='header' style={styles.counter}>Still {index + 1} of {stills.length}</Text>} footer={footer}>
+    <Page backLabel='Session' headerAction={<Text variant='detail' color='textSecondary' accessibilityRole='header'>Still {index + 1} of {stills.length}</Text>} footer={footer}>
       <StillImages still={still} />
       {still.detailMissingReason && <Notice title='No detail shot' message={MISSING_DETAIL_TEXTS[still.detailMissingReason]} />}
       <OtherPhonesSection session={detail.session} stillId={stillId} />
@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
   picture: { aspectRatio: 1 },
   line: { flexDirection: 'row', gap: SPACING.sm },
   fill: { flex: 1 },
-  counter: { flexShrink: 0 },
-  choice: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SPACING.sm, borderWidth: BORDER_WIDTH },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  choice: { flexGrow: 1, minWidth: '48%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SPACING.sm, borderWidth: BORDER_WIDTH },
   thumbnail: { width: 42, height: 56 }
 })

@@ -26,7 +26,7 @@ export function DisplayNameField () {
   return (
     <TextField
       label='Display name'
-      hint='Shown to the rig, and saved in each take.'
+      hint='Shown to the rig and saved in takes.'
       value={edit?.draftName ?? savedName}
       error={validationError && `${validationError} This phone is still “${savedName}”.`}
       autoCapitalize='words'

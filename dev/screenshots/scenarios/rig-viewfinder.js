@@ -1,7 +1,8 @@
 // The viewfinders of a leader and a follower.
 
 import { updateControls } from '#core/camera/camera-actions.js'
-import { captureStill } from '#core/capture/capture-actions.js'
+import { captureStill, leaveCaptureMode } from '#core/capture/capture-actions.js'
+import { readoutsUpdated } from '#core/common/readouts.js'
 import { removeDevice } from '#core/rig/rig-actions.js'
 import { updateSettings } from '#core/settings/settings-actions.js'
 
@@ -42,6 +43,22 @@ export async function leaderTake (api) {
   await capture('leader-roster', { landscape: true })
 }
 
+// The widest figures, and transient states that the simulator passes too quickly to capture.
+export async function poorSync (api) {
+  const { tap, capture } = api
+  const { leader } = await formSmallRig(api)
+  await tap('Open viewfinder')
+  const sync = { badge: 'poor', clockOffsetUs: -12345, offsetBoundUs: 18200, jitterUs: 23456, limitingFigure: 'offset', phaseErrorUs: -16600 }
+  const members = leader.getState().rig.members.map((member, index) => index === 1 ? { ...member, sync } : member)
+  leader.store.dispatch(readoutsUpdated({
+    rig: { sync, members },
+    camera: { isMetering: true },
+    device: { batteryPct: 100, freeBytes: 182e9, thermal: 'critical' },
+    capture: { savedTake: { name: 'Take 12', directoryName: 'take-12', state: 'failed', stopReason: 'startFailed' } }
+  }))
+  await capture('leader-poor-sync', { landscape: true })
+}
+
 export async function sixteenPhones (api) {
   const { addPhone, tap, advanceTime, capture } = api
   const getOptions = (index) => ({ displayName: `Balcony, left of the stairs, #${String(index + 2).padStart(2, '0')}`, recordsMedia: false })
@@ -71,7 +88,7 @@ export async function sixteenPhones (api) {
 
 export async function followerTake (api) {
   const { show, tap, advanceTime, capture } = api
-  const { leader, followers: [follower, otherFollower] } = await formSmallRig(api)
+  const { leader, followers: [follower, otherFollower, lastFollower] } = await formSmallRig(api)
   show(follower)
   await capture('follower-idle', { landscape: true })
   await tap('Sync')
@@ -90,4 +107,9 @@ export async function followerTake (api) {
   await leader.dispatch(removeDevice(otherFollower.getState().settings.deviceId))
   await advanceTime(2000)
   await capture('follower-removed')
+
+  show(lastFollower)
+  await leader.dispatch(leaveCaptureMode())
+  await advanceTime(1000)
+  await capture('follower-closed', { landscape: true })
 }

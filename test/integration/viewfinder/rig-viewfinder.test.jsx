@@ -1,4 +1,5 @@
 import { updateControls } from '#core/camera/camera-actions.js'
+import { readoutsUpdated } from '#core/common/readouts.js'
 import { PHONE_MODELS } from '#dev/simulator/phone-models.js'
 import { formRigOfTwo, getSpokenValue, leadRig, pressRecord, readSinglePackage, requestAdmission } from '#test/support/capture-flows.js'
 import { createAppWorld } from '#test/support/render-app.jsx'
@@ -7,6 +8,22 @@ test('a leader without followers shows No data and no figures', async () => {
   const leader = await leadRig(createAppWorld())
   await leader.press('Open viewfinder')
   expect(await leader.findByLabel('Sync')).toHaveAccessibilityValue({ text: 'No data, Offset –, Jitter –, Phase –' })
+})
+
+test('in a strip that scrolls, the phones with a problem come first', async () => {
+  const world = createAppWorld()
+  const leader = await leadRig(world)
+  await leader.press('Open viewfinder')
+  const [member] = leader.getState().rig.members
+  const members = Array.from({ length: 16 }, (_, index) => ({ ...member, isLeader: false, device: { ...member.device, id: String(index), displayName: `Phone ${index}` } }))
+  members[9].device.thermal = 'serious'
+  members[12].status = 'lost'
+  members[15].sync = { ...member.sync, badge: 'poor' }
+
+  await world.perform(() => leader.store.dispatch(readoutsUpdated({ rig: { members } })))
+
+  const names = leader.screen.getAllByText(/^Phone \d+$/).map(({ props }) => props.children)
+  expect(names.slice(0, 4)).toEqual(['Phone 12', 'Phone 15', 'Phone 9', 'Phone 0'])
 })
 
 describe('in a rig of two', () => {

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux'
 
 import { SPACING } from '#styles/spacing.js'
 import { useTheme } from '#styles/theme-context.js'
-import { DENSE_FONT_SCALE, ReadoutText } from '#views/components/capture/readout-text.jsx'
+import { ReadoutText } from '#views/components/capture/readout-text.jsx'
 
 // A segment is lit from its peak level in dBFS.
 const SEGMENT_LEVELS_DB = [-60, -54, -48, -42, -36, -30, -24, -18, -12, -9, -6, -3, -1]
@@ -21,7 +21,7 @@ export function AudioMeter () {
   const levelDb = useSelector(({ capture }) => capture.audioLevelDb === null ? null : Math.round(capture.audioLevelDb))
   return (
     <View accessible accessibilityLabel='Microphone level' aria-valuetext={levelDb === null ? 'No signal' : `${levelDb} decibels`} style={styles.meter}>
-      <ReadoutText variant='caption' color='textSecondary' maxFontSizeMultiplier={DENSE_FONT_SCALE} style={styles.label}>Mic</ReadoutText>
+      <ReadoutText variant='caption' color='textSecondary' style={styles.label}>Mic</ReadoutText>
       {SEGMENT_LEVELS_DB.map((segmentLevelDb) => <View key={segmentLevelDb} style={[styles.segment, { backgroundColor: theme[getSegmentColor(segmentLevelDb, levelDb)] }]} />)}
     </View>
   )

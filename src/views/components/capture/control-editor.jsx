@@ -11,7 +11,7 @@ import { selectControlledPhones, selectIsTakeActive } from '#views/components/ca
 import { describeAppliedDifference } from '#views/components/capture/control-descriptions.js'
 import { ControlRuler } from '#views/components/capture/control-ruler.jsx'
 import { getAppliedValue } from '#views/components/capture/control-values.js'
-import { DENSE_FONT_SCALE, ReadoutText } from '#views/components/capture/readout-text.jsx'
+import { READOUT_FONT_SCALE, ReadoutText } from '#views/components/capture/readout-text.jsx'
 import { Icon } from '#views/components/common/icon.jsx'
 import { SegmentedControl } from '#views/components/common/segmented-control.jsx'
 import { TextButton } from '#views/components/common/text-button.jsx'
@@ -78,7 +78,7 @@ export function ControlEditor ({ name, isDragging, onDraggingChange }) {
   return (
     <View>
       <View style={styles.valueLine}>
-        <ReadoutText variant='display' color={isLocked ? 'textSecondary' : 'text'} maxFontSizeMultiplier={DENSE_FONT_SCALE} aria-hidden style={styles.value}>{valueText}</ReadoutText>
+        <ReadoutText variant='display' color={isLocked ? 'textSecondary' : 'text'} maxFontSizeMultiplier={READOUT_FONT_SCALE} aria-hidden style={styles.value}>{valueText}</ReadoutText>
         {name === 'evBias'
           ? <TextButton label='Reset' accessibilityLabel='Reset exposure bias' variant='detailBold' isDisabled={isLocked || value === 0} onPress={() => requestValue(0)} />
           : <SegmentedControl label={CONTROL_LABELS[name]} options={MODE_OPTIONS} value={isAuto ? 'auto' : 'manual'} isDisabled={isLocked} onChange={(mode) => requestValue(mode === 'auto' ? null : nearestStop)} />}

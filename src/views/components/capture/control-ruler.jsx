@@ -8,7 +8,7 @@ import { CONTROL_LABELS, formatControlValue } from '#core/camera/control-format.
 import { clamp } from '#core/common/math.js'
 import { DISABLED_OPACITY } from '#styles/spacing.js'
 import { useTheme } from '#styles/theme-context.js'
-import { ReadoutText } from '#views/components/capture/readout-text.jsx'
+import { READOUT_FONT_SCALE, ReadoutText } from '#views/components/capture/readout-text.jsx'
 import { joinSpoken } from '#views/format/text-format.js'
 
 // `stopSpacing` is in points. A stop has a label when its index is `firstLabelIndex` plus a multiple of `labelInterval`.
@@ -38,7 +38,7 @@ function Scale ({ name, centerIndex, width }) {
     return (
       <View key={stop} style={[styles.stop, { left: left - LABEL_WIDTH / 2 }]}>
         <View style={[isMajor ? styles.majorTick : styles.minorTick, { backgroundColor: isMajor ? theme.text : theme.borderStrong }]} />
-        {isMajor && hasLabelSpace && <ReadoutText variant='caption' color='textSecondary'>{formatControlValue(name, stop)}</ReadoutText>}
+        {isMajor && hasLabelSpace && <ReadoutText variant='caption' color='textSecondary' maxFontSizeMultiplier={READOUT_FONT_SCALE}>{formatControlValue(name, stop)}</ReadoutText>}
       </View>
     )
   })
@@ -105,7 +105,7 @@ export function ControlRuler ({ name, stop, valueText, isAuto, isDisabled, onCha
 }
 
 const styles = StyleSheet.create({
-  ruler: { height: 58, overflow: 'hidden', userSelect: 'none' },
+  ruler: { height: 56, overflow: 'hidden', userSelect: 'none' },
   disabled: { opacity: DISABLED_OPACITY },
   // Ticks unmount as they leave the ruler, and a touch on one would end with it.
   scale: { alignItems: 'center', pointerEvents: 'none' },

@@ -7,7 +7,7 @@ import { formatControlValue } from '#core/camera/control-format.js'
 import { MIN_TARGET_SIZE, SPACING } from '#styles/spacing.js'
 import { AudioMeter } from '#views/components/capture/audio-meter.jsx'
 import { formatOptions } from '#views/components/capture/control-values.js'
-import { DENSE_FONT_SCALE, ReadoutText } from '#views/components/capture/readout-text.jsx'
+import { ReadoutText } from '#views/components/capture/readout-text.jsx'
 import { Text } from '#views/components/common/text.jsx'
 import { Touchable } from '#views/components/common/touchable.jsx'
 import { formatResolution } from '#views/format/camera-format.js'
@@ -23,8 +23,8 @@ function FormatReadout ({ onSelect, style }) {
   const Container = onSelect ? Touchable : View
   return (
     <Container accessible accessibilityLabel='Format' aria-valuetext={joinSpoken([formatText, optionsText])} onPress={onSelect && (() => onSelect('fps'))} style={[styles.format, style]}>
-      <ReadoutText variant='caption' maxFontSizeMultiplier={DENSE_FONT_SCALE}>{formatText}</ReadoutText>
-      {optionsText !== null && <Text variant='caption' color='textSecondary' maxFontSizeMultiplier={DENSE_FONT_SCALE}>{optionsText}</Text>}
+      <ReadoutText variant='caption'>{formatText}</ReadoutText>
+      {optionsText !== null && <Text variant='caption' color='textSecondary'>{optionsText}</Text>}
     </Container>
   )
 }
@@ -34,7 +34,7 @@ function DroppedFrames () {
   const countText = formatNumber(droppedFrameCount)
   return (
     <View accessible accessibilityLabel='Dropped frames' aria-valuetext={countText}>
-      <ReadoutText variant='caption' color={droppedFrameCount > 0 ? 'warning' : 'textSecondary'} maxFontSizeMultiplier={DENSE_FONT_SCALE}>Dropped {countText}</ReadoutText>
+      <ReadoutText variant='caption' color={droppedFrameCount > 0 ? 'warning' : 'textSecondary'}>Dropped {countText}</ReadoutText>
     </View>
   )
 }

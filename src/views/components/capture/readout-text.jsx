@@ -1,13 +1,12 @@
-import { MAX_FONT_SCALE } from '#styles/typography.js'
 import { Text } from '#views/components/common/text.jsx'
 
-// The limit of Dynamic Type where several figures share one line. The sheets show the same figures at any size.
-export const DENSE_FONT_SCALE = 1.1
+// The limit of Dynamic Type in the viewfinder, where up to six figures share a line. Its sheets show them at any size.
+export const READOUT_FONT_SCALE = 1.1
 
-// One line in a part of the viewfinder that cannot scroll. It must fit at its largest scale: adjustsFontSizeToFit
-// does not scale lineHeight on iOS, so a box that is rounded down shrinks the text to 4 pt.
+// One line that must fit at READOUT_FONT_SCALE. adjustsFontSizeToFit is no alternative: on iOS it does not scale
+// lineHeight, so a box that is rounded down shrinks the text to 4 pt.
 export function ReadoutText (props) {
-  return <Text numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE.chrome} {...props} />
+  return <Text numberOfLines={1} {...props} />
 }
 
 // A long name loses its middle, because default names differ only in their last characters.

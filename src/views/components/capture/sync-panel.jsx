@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux'
 
 import { BORDER_WIDTH, CONTROL_HEIGHT, SPACING } from '#styles/spacing.js'
 import { useTheme } from '#styles/theme-context.js'
-import { DENSE_FONT_SCALE, ReadoutText } from '#views/components/capture/readout-text.jsx'
+import { ReadoutText } from '#views/components/capture/readout-text.jsx'
 import { Badge } from '#views/components/common/badge.jsx'
 import { SyncBadge } from '#views/components/common/sync-badge.jsx'
 import { Text } from '#views/components/common/text.jsx'
@@ -49,8 +49,8 @@ function RigPanel ({ isVertical, onPress, style }) {
       <View style={isVertical ? styles.figureColumn : styles.figureRow}>
         {figures.map(({ label, value, isLimiting }) => (
           <View key={label} style={isVertical ? styles.inlineFigure : styles.stackedFigure}>
-            <ReadoutText variant='label' color='textSecondary' maxFontSizeMultiplier={DENSE_FONT_SCALE}>{label}</ReadoutText>
-            <Text variant={isVertical || value.length > MAX_LARGE_FIGURE_LENGTH ? 'detailBold' : 'bodyBold'} color={isLimiting ? badge.color : 'text'} maxFontSizeMultiplier={DENSE_FONT_SCALE}>
+            <ReadoutText variant='label' color='textSecondary'>{label}</ReadoutText>
+            <Text variant={isVertical || value.length > MAX_LARGE_FIGURE_LENGTH ? 'detailBold' : 'bodyBold'} color={isLimiting ? badge.color : 'text'}>
               {value}
             </Text>
           </View>

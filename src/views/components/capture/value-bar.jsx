@@ -7,7 +7,7 @@ import { CONTROL_LABELS, formatControlValue } from '#core/camera/control-format.
 import { MIN_TARGET_SIZE, SPACING } from '#styles/spacing.js'
 import { useTheme } from '#styles/theme-context.js'
 import { RULER_CONTROL_NAMES, SHORT_CONTROL_LABELS, getAppliedValue } from '#views/components/capture/control-values.js'
-import { DENSE_FONT_SCALE, ReadoutText } from '#views/components/capture/readout-text.jsx'
+import { ReadoutText } from '#views/components/capture/readout-text.jsx'
 import { Touchable } from '#views/components/common/touchable.jsx'
 import { joinSpoken } from '#views/format/text-format.js'
 
@@ -43,7 +43,7 @@ function ValueCell ({ name, weight, isSelected, onSelect }) {
         <ReadoutText variant='label' color={isSelected ? 'surface' : 'textSecondary'} maxFontSizeMultiplier={1}>{SHORT_CONTROL_LABELS[name]}</ReadoutText>
         {isAuto && <AutoMark isSelected={isSelected} />}
       </View>
-      <ReadoutText variant='bodyBold' color={isSelected ? 'surface' : 'text'} maxFontSizeMultiplier={DENSE_FONT_SCALE}>{value}</ReadoutText>
+      <ReadoutText variant='bodyBold' color={isSelected ? 'surface' : 'text'}>{value}</ReadoutText>
     </Container>
   )
 }

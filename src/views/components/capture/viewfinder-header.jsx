@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux'
 
 import { selectNextTakeName } from '#core/capture/capture-slice.js'
 import { SPACING } from '#styles/spacing.js'
-import { DENSE_FONT_SCALE, NameText, ReadoutText } from '#views/components/capture/readout-text.jsx'
+import { NameText, ReadoutText } from '#views/components/capture/readout-text.jsx'
 import { IconButton } from '#views/components/common/icon-button.jsx'
 import { Icon } from '#views/components/common/icon.jsx'
 import { formatSize, formatPercent } from '#views/format/number-format.js'
@@ -30,8 +30,8 @@ export function TakeTitle ({ onExit, style }) {
     <View style={[styles.titleLine, style]}>
       <IconButton icon='chevronLeft' iconSize={18} label={EXIT_LABELS[mode]} onPress={onExit} />
       <View accessible style={styles.title}>
-        <NameText variant='detail' maxFontSizeMultiplier={DENSE_FONT_SCALE}>{title}</NameText>
-        <NameText variant='label' color='textSecondary' maxFontSizeMultiplier={DENSE_FONT_SCALE}>{takeName}</NameText>
+        <NameText variant='detail'>{title}</NameText>
+        <NameText variant='label' color='textSecondary'>{takeName}</NameText>
       </View>
     </View>
   )
@@ -56,8 +56,8 @@ export function DeviceReadout ({ style }) {
   const thermal = useSelector((state) => THERMAL_WORDS[state.device.thermal])
   return (
     <View accessible accessibilityLabel={`${freeStorage} free, battery ${battery}, temperature ${thermal.label}`} style={style}>
-      <ReadoutText variant='detail' maxFontSizeMultiplier={DENSE_FONT_SCALE}>{freeStorage} free</ReadoutText>
-      <ReadoutText variant='caption' color={thermal.color} maxFontSizeMultiplier={DENSE_FONT_SCALE}>{battery} · {thermal.label}</ReadoutText>
+      <ReadoutText variant='detail'>{freeStorage} free</ReadoutText>
+      <ReadoutText variant='caption' color={thermal.color}>{battery} · {thermal.label}</ReadoutText>
     </View>
   )
 }
@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
   narrowHeader: { paddingRight: SPACING.base },
   side: { flex: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1, marginLeft: -SPACING.xs },
+  title: { flex: 1, marginLeft: -SPACING.sm, marginRight: SPACING.xs },
   timer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   device: { alignItems: 'flex-end', paddingRight: SPACING.base }
 })

@@ -7,7 +7,7 @@ import { useDispatch, useSelector } from 'react-redux'
 import { selectVisibleWarnings, warningDismissed } from '#core/capture/capture-slice.js'
 import { BORDER_WIDTH, SPACING } from '#styles/spacing.js'
 import { useTheme } from '#styles/theme-context.js'
-import { DENSE_FONT_SCALE, ReadoutText } from '#views/components/capture/readout-text.jsx'
+import { ReadoutText } from '#views/components/capture/readout-text.jsx'
 import { sortByUrgency } from '#views/components/capture/warning-order.js'
 import { BottomSheet } from '#views/components/common/bottom-sheet.jsx'
 import { Button } from '#views/components/common/button.jsx'
@@ -17,14 +17,14 @@ import { formatCount } from '#views/format/number-format.js'
 
 const ERROR_KINDS = ['lostDevice', 'takeFailed']
 
-function Warning ({ warning, ...props }) {
+function Warning ({ warning, style }) {
   const dispatch = useDispatch()
   return (
     <Notice
       tone={ERROR_KINDS.includes(warning.kind) ? 'error' : 'warning'}
       message={warning.message}
       onDismiss={() => dispatch(warningDismissed(warning.key))}
-      {...props}
+      style={style}
     />
   )
 }
@@ -37,7 +37,7 @@ function Warnings ({ warnings }) {
 
   return (
     <View style={styles.banner}>
-      <Warning warning={warnings[0]} maxFontSizeMultiplier={DENSE_FONT_SCALE} style={[styles.warning, { backgroundColor: theme.surfaceOverlay }]} />
+      <Warning warning={warnings[0]} style={[styles.warning, { backgroundColor: theme.surfaceOverlay }]} />
       {warnings.length > 1 && (
         <Touchable
           accessibilityLabel={formatCount(warnings.length - 1, 'more warning')}

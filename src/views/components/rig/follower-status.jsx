@@ -6,7 +6,6 @@ import { useDispatch, useSelector } from 'react-redux'
 import { leaveCaptureMode, stopTake } from '#core/capture/capture-actions.js'
 import { SPACING } from '#styles/spacing.js'
 import { MAX_FONT_SCALE } from '#styles/typography.js'
-import { DENSE_FONT_SCALE } from '#views/components/capture/readout-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { Icon } from '#views/components/common/icon.jsx'
 import { Text } from '#views/components/common/text.jsx'
@@ -34,7 +33,7 @@ export function FollowerStatus ({ isCompact = false }) {
   const titleLine = (
     <View style={[styles.titleLine, isCompact && styles.compact]}>
       <Icon name={icon} size={12} color={color} />
-      <Text variant={isCompact ? 'detail' : 'bodyBold'} color={color} maxFontSizeMultiplier={DENSE_FONT_SCALE} style={styles.title}>{title}</Text>
+      <Text variant={isCompact ? 'detail' : 'bodyBold'} color={color} style={styles.title}>{title}</Text>
     </View>
   )
   if (isCompact) return titleLine

@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux'
 
 import { BORDER_WIDTH, SPACING } from '#styles/spacing.js'
 import { useTheme } from '#styles/theme-context.js'
-import { DENSE_FONT_SCALE, NameText, ReadoutText } from '#views/components/capture/readout-text.jsx'
+import { NameText, ReadoutText } from '#views/components/capture/readout-text.jsx'
 import { Icon } from '#views/components/common/icon.jsx'
 import { Touchable } from '#views/components/common/touchable.jsx'
 import { getMemberProblem, selectIsRigRecording } from '#views/components/rig/member-status.js'
@@ -30,8 +30,9 @@ function describeSync ({ isLeader, sync }, timeUnit) {
 
 function getCellProps (member, isRigRecording, timeUnit) {
   const problem = getMemberProblem(member, isRigRecording)
+  const hasProblem = problem !== null || member.sync.badge === 'poor'
   const isRecording = member.status !== 'lost' && member.takeStatus === 'recording'
-  return { deviceId: member.device.id, displayName: member.device.displayName, ...(problem ?? describeSync(member, timeUnit)), hasProblem: problem !== null, isRecording }
+  return { deviceId: member.device.id, displayName: member.device.displayName, ...(problem ?? describeSync(member, timeUnit)), hasProblem, isRecording }
 }
 
 // Its props are primitives, so a readout renders only the cells whose text changed.
@@ -46,9 +47,9 @@ const PhoneCell = memo(function PhoneCell ({ deviceId, displayName, label, color
     >
       <View style={styles.line}>
         <Icon name={isRecording ? 'dot' : 'ring'} size={9} color={isRecording ? 'accent' : 'textSecondary'} />
-        <NameText variant='caption' maxFontSizeMultiplier={DENSE_FONT_SCALE} style={styles.name}>{displayName}</NameText>
+        <NameText variant='caption' style={styles.name}>{displayName}</NameText>
       </View>
-      <ReadoutText variant='caption' color={color} maxFontSizeMultiplier={DENSE_FONT_SCALE}>{label}</ReadoutText>
+      <ReadoutText variant='caption' color={color}>{label}</ReadoutText>
     </Touchable>
   )
 })
@@ -76,7 +77,7 @@ export function PhoneStrip ({ onSelect }) {
         style={[styles.cell, styles.rosterButton, { borderColor: theme.border }]}
       >
         <Icon name='chevronUp' size={12} color='textSecondary' />
-        <ReadoutText variant='caption' maxFontSizeMultiplier={DENSE_FONT_SCALE}>All {members.length}</ReadoutText>
+        <ReadoutText variant='caption'>All {members.length}</ReadoutText>
       </Touchable>
     </View>
   )
@@ -86,10 +87,10 @@ const styles = StyleSheet.create({
   strip: { flexDirection: 'row', gap: SPACING.xs, paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs },
   cells: { gap: SPACING.xs },
   fullWidth: { width: '100%' },
-  cell: { justifyContent: 'center', paddingHorizontal: SPACING.xs, borderWidth: BORDER_WIDTH },
-  sharedCell: { flex: 1, paddingRight: 0 },
+  cell: { justifyContent: 'center', paddingLeft: 6, paddingRight: SPACING.xxs, borderWidth: BORDER_WIDTH },
+  sharedCell: { flex: 1 },
   scrolledCell: { width: SCROLLED_CELL_WIDTH },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   name: { flex: 1 },
-  rosterButton: { alignItems: 'center', gap: SPACING.xxs }
+  rosterButton: { alignItems: 'center', gap: SPACING.xxs, paddingRight: 6 }
 })

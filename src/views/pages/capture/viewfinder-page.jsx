@@ -13,6 +13,7 @@ import { FormatLine } from '#views/components/capture/format-line.jsx'
 import { InfoRail } from '#views/components/capture/info-rail.jsx'
 import { PreTakeDialog } from '#views/components/capture/pre-take-dialog.jsx'
 import { PreviewStage } from '#views/components/capture/preview-stage.jsx'
+import { READOUT_FONT_SCALE } from '#views/components/capture/readout-text.jsx'
 import { SyncPanel } from '#views/components/capture/sync-panel.jsx'
 import { SavedTakeMessage, StillMessage, TakeProgressMessage } from '#views/components/capture/take-messages.jsx'
 import { TransportBar } from '#views/components/capture/transport-bar.jsx'
@@ -20,6 +21,7 @@ import { useExit } from '#views/components/capture/use-exit.jsx'
 import { ValueBar } from '#views/components/capture/value-bar.jsx'
 import { ViewfinderHeader } from '#views/components/capture/viewfinder-header.jsx'
 import { WarningBanner } from '#views/components/capture/warning-banner.jsx'
+import { MaxFontScaleContext } from '#views/components/common/text.jsx'
 import { FollowerStatus } from '#views/components/rig/follower-status.jsx'
 import { JoinRequestMessage } from '#views/components/rig/join-requests.jsx'
 import { PhoneStrip } from '#views/components/rig/phone-strip.jsx'
@@ -81,7 +83,8 @@ function Viewfinder ({ mode }) {
 // The route outlives its mode by one render.
 export function ViewfinderPage () {
   const mode = useSelector((state) => state.capture.mode)
-  return mode === null ? null : <Viewfinder mode={mode} />
+  if (mode === null) return null
+  return <MaxFontScaleContext value={READOUT_FONT_SCALE}><Viewfinder mode={mode} /></MaxFontScaleContext>
 }
 
 const styles = StyleSheet.create({

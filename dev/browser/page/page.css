@@ -29,20 +29,27 @@ main { display: flex; flex-wrap: wrap; align-items: flex-start; justify-content:
   --point: calc(1px * var(--zoom));
   position: relative;
   box-sizing: content-box;
-  overflow: hidden;
   align-self: center;
   width: calc(var(--width) * var(--point));
   height: calc(var(--height) * var(--point));
-  border: calc(11 * var(--point)) solid #000;
+  padding: calc(11 * var(--point));
+}
+/* The bezel is drawn over the iframe, to cover its antialiased edge. */
+.phone-body::after {
+  content: "";
+  position: absolute;
+  inset: 0;
+  border: calc(11 * var(--point) + 1px) solid #000;
   border-radius: calc((var(--corner-radius) + 11) * var(--point));
-  background: #000;
   box-shadow: 0 0 0 1.5px var(--borderStrong);
+  pointer-events: none;
 }
 .phone-body iframe {
   position: absolute;
   width: calc(var(--width) * 1px);
   height: calc(var(--height) * 1px);
   border: 0;
+  border-radius: calc(var(--corner-radius) * 1px - 4px);
   transform: scale(var(--zoom));
   transform-origin: 0 0;
 }

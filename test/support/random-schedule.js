@@ -2,6 +2,7 @@
 
 import { updateControls } from '#core/camera/camera-actions.js'
 import { captureStill, confirmTake, leaveCaptureMode, startSolo, startTake, stopTake } from '#core/capture/capture-actions.js'
+import { NS_PER_S } from '#core/common/units.js'
 import { admitDevice, joinRig, removeDevice } from '#core/rig/rig-actions.js'
 import { PHONE_MODELS } from '#dev/simulator/phone-models.js'
 import { createRandom } from '#dev/simulator/random.js'
@@ -12,7 +13,12 @@ import { createTestWorld } from './test-world.js'
 
 const STEP_COUNT = 30
 const STEP_DELAYS_MS = [0, 0, 30, 150, 400, 900, 3500]
-const CONTROL_CHANGES = [{ fps: 24 }, { fps: 30 }, { logProfile: true }, { logProfile: false }, { parityLocked: true }, { iso: 200 }, { depthOn: false }]
+const CONTROL_CHANGES = [
+  { fps: 24 }, { fps: 30 }, { fps: 60 }, { logProfile: true }, { logProfile: false }, { parityLocked: true }, { iso: 200 }, { evBias: 1 }, { depthOn: false }
+]
+// The grid can move by half a period during a take, and an unaligned frame is up to half a period from it.
+const MAX_INDEX_ERROR = 1.1
+const AMPLE_FREE_BYTES = 64e9
 
 async function pressRecord ({ store }) {
   await store.dispatch(startTake())
@@ -39,6 +45,11 @@ const STEPS = [
   [2, ({ phone, pick }) => phone.interruptCamera(pick(['call', 'error']))],
   [3, ({ phone }) => phone.resumeCamera()],
   [2, ({ phone, pick }) => phone.setGenlockSignal(pick([null, { fps: 30 }, { fps: 25 }]))],
+  [1, ({ phone, pick }) => phone.sleep(pick([500, 6000]))],
+  [3, ({ phone, pick }) => phone.setAppState(pick(['background', 'active', 'active']))],
+  [3, ({ phone, pick }) => phone.setThermal(pick(['nominal', 'nominal', 'serious', 'critical']))],
+  [2, ({ phone, pick }) => phone.setFreeBytes(pick([AMPLE_FREE_BYTES, 1e9, 5e7]))],
+  [3, ({ phone, pick }) => phone.failWritesFrom(pick([null, null, 1, 40]))],
   [1, ({ phone }) => phone.failWriter()],
   [1, ({ phone }) => phone.relaunch()],
   [1, ({ follower }) => follower.relaunch()],
@@ -53,9 +64,13 @@ async function removeFaults (world, phones) {
     phone.setWifi(true)
     phone.setLatencyMs(0)
     phone.setGenlockSignal(null)
+    phone.setAppState('active')
+    phone.setThermal('nominal')
+    phone.setFreeBytes(AMPLE_FREE_BYTES)
+    phone.failWritesFrom(null)
     phone.resumeCamera()
   }
-  await world.advanceTime(8000)
+  await world.advanceTime(12000)
   phones[0].store.dispatch(stopTake())
   await world.advanceTime(2000)
 }
@@ -73,6 +88,16 @@ async function findPhonesThatCannotRecord (world, phones) {
     .map((phone) => `${getState(phone).settings.displayName} cannot record`)
 }
 
+// Each phone records a take at the frame rate of its grid, and its frame numbers stay near its frame times.
+function findTimingProblems (world, phone) {
+  return readPackages(world, phone).filter(({ session }) => session.kind === 'take' && session.state === 'complete').flatMap(({ directoryName, session, readFrames }) => {
+    const { originNs, periodNs } = session.frameGrid
+    if (Math.round(NS_PER_S / periodNs) !== session.settings.fps) return [`${directoryName}: ${session.settings.fps} fps on a grid with periodNs ${periodNs}`]
+    const frame = readFrames().find(({ rigTimeNs, rigFrameIndex }) => Math.abs((rigTimeNs - originNs) / periodNs - rigFrameIndex) > MAX_INDEX_ERROR)
+    return frame ? [`${directoryName}: frame ${frame.index} has the wrong rigFrameIndex ${frame.rigFrameIndex}`] : []
+  })
+}
+
 // Resolves with the problems found, and the number of packages that the schedule itself produced.
 export async function runRandomSchedule (seed) {
   const random = createRandom(seed)
@@ -88,7 +113,7 @@ export async function runRandomSchedule (seed) {
   await removeFaults(world, phones)
   const packageCount = phones.flatMap((phone) => readPackages(world, phone)).length
   const problems = await findPhonesThatCannotRecord(world, phones)
-  for (const phone of phones) problems.push(...await recoverAndFindProblems(world, phone))
+  for (const phone of phones) problems.push(...await recoverAndFindProblems(world, phone), ...findTimingProblems(world, phone))
   world.dispose()
   return { problems, packageCount }
 }

@@ -20,6 +20,12 @@ export async function setControls (world, phone, changes) {
   await world.advanceTime(3000)
 }
 
+// The default duration is long enough for a phone to be lost, or to reconnect.
+export async function setWifi (world, phone, hasWifi, durationMs = 5000) {
+  phone.setWifi(hasWifi)
+  await world.advanceTime(durationMs)
+}
+
 export async function createSoloPhone (world, options) {
   const phone = await world.addPhone({ displayName: 'Front', ...options })
   await runAction(world, phone, startSolo())

@@ -1,5 +1,5 @@
 // Brings the camera to the latest request, one task at a time. A request is { controls, meteringCount, revision }.
-// While a take holds the lock the format stays as it is; a change of format waits for the unlock.
+// A request that changes the format waits while a take has the lock or a still holds the format.
 
 import isEqual from 'fast-deep-equal'
 
@@ -18,7 +18,7 @@ const RESUME_TIMEOUT_MS = 1000
 
 export function createCameraController ({ platform, deviceMonitor, isRig }) {
   const { camera, clock } = platform
-  const valueController = createValueController({ platform, isRig })
+  const valueController = createValueController({ platform, isRig, isRunning: () => getStatus() === 'running' })
   const enqueueTask = createTaskQueue()
   const idleEvent = createEmitter()
   let request = null
@@ -29,6 +29,7 @@ export function createCameraController ({ platform, deviceMonitor, isRig }) {
   let interruptionReason = null
   let failure = null
   let pendingTaskCount = 0
+  let holdCount = 0
   let isLocked = false
   let isClosed = false
 
@@ -52,21 +53,30 @@ export function createCameraController ({ platform, deviceMonitor, isRig }) {
     })
   }
 
-  async function configure (nextFormatRequest) {
+  async function configureCamera (nextFormatRequest) {
+    const previousFailure = failure
     format = null
     format = await camera.configure(nextFormatRequest)
+    // An error that arrived meanwhile has stopped the camera again.
+    if (failure !== previousFailure) throw new Error(failure.message)
     formatRequest = nextFormatRequest
     failure = null
   }
 
   const getSettings = () => createAppliedSettings({ values: camera.getValues(), format, controls: request?.controls ?? DEFAULT_CONTROLS })
 
+  // A hold does not keep a camera without a format from starting.
+  const isFormatFixed = () => isLocked || (holdCount > 0 && formatRequest !== null)
+
   async function applyLatestRequest () {
     const latestRequest = request
-    if (isClosed || interruptionReason || latestRequest === appliedRequest || (isLocked && formatRequest === null)) return
+    if (isClosed || interruptionReason || latestRequest === appliedRequest) return
     try {
       const nextFormatRequest = selectFormat(deviceMonitor.getFormats(), latestRequest.controls)
-      if (!isLocked && !isEqual(nextFormatRequest, formatRequest)) await configure(nextFormatRequest)
+      if (!isEqual(nextFormatRequest, formatRequest)) {
+        if (isFormatFixed()) return
+        await configureCamera(nextFormatRequest)
+      }
       await valueController.applyValues({ request: latestRequest, format, isRecording: isLocked })
       // What the camera measured or answered during an interruption says nothing about the request.
       if (getStatus() !== 'running') return
@@ -77,9 +87,12 @@ export function createCameraController ({ platform, deviceMonitor, isRig }) {
     }
   }
 
+  // `appliedRequest` is cleared inside the task, because a task that is still running would set it again.
   function reapplyRequest () {
-    appliedRequest = null
-    if (request) runTask(applyLatestRequest)
+    runTask(() => {
+      appliedRequest = null
+      return applyLatestRequest()
+    })
   }
 
   function restart () {
@@ -89,7 +102,7 @@ export function createCameraController ({ platform, deviceMonitor, isRig }) {
 
   async function captureOutsideLog (path) {
     try {
-      await configure({ ...formatRequest, logProfile: false })
+      await configureCamera({ ...formatRequest, logProfile: false })
       await valueController.applyValues({ request: appliedRequest ?? request, format, isRecording: false })
       await valueController.waitUntilSteady()
       return await camera.captureDetailShot(path)
@@ -136,12 +149,20 @@ export function createCameraController ({ platform, deviceMonitor, isRig }) {
     getFormat: () => format,
     getRejections: () => rejections,
     getProblem: () => ({ interruptionReason, errorMessage: failure?.message ?? null }),
-    isIdle: () => pendingTaskCount === 0,
+    isIdle: () => pendingTaskCount === 0 && holdCount === 0,
     isLocked: () => isLocked,
     getSettledRevision: () => pendingTaskCount === 0 ? appliedRequest?.revision ?? null : null,
 
     setRequest (nextRequest) {
       request = nextRequest
+      runTask(applyLatestRequest)
+    },
+
+    // Keeps the format until `promise` settles.
+    async holdFormat (promise) {
+      holdCount++
+      await Promise.allSettled([promise])
+      holdCount--
       runTask(applyLatestRequest)
     },
 

@@ -14,9 +14,11 @@ const MAX_METERING_MS = 2000
 const EXPOSURE_DEADBAND_EV = 0.1
 const EXPOSURE_GAIN = 0.5
 
-export function createValueController ({ platform: { camera, clock }, isRig }) {
+export function createValueController ({ platform: { camera, clock }, isRig, isRunning }) {
   // For each group that is held: the camera's values when it was metered.
   const metered = { exposure: null, whiteBalance: null, focus: null }
+  // The groups that hold values from a take or an interruption. They are metered at the next request outside a take.
+  const provisionalGroups = new Set()
   let lastRequest = null
   let exposure = null
   let isMetering = false
@@ -39,9 +41,10 @@ export function createValueController ({ platform: { camera, clock }, isRig }) {
     return Object.keys(metered).filter((group) => isHeldByGroup[group])
   }
 
-  function discardOutdatedMetering (request, heldGroups) {
+  function discardOutdatedMetering ({ request, heldGroups, isRecording }) {
+    const isMeteringRequested = request.meteringCount !== lastRequest?.meteringCount
     for (const group of Object.keys(metered)) {
-      if (!heldGroups.includes(group) || request.meteringCount !== lastRequest?.meteringCount) metered[group] = null
+      if (!heldGroups.includes(group) || isMeteringRequested || (provisionalGroups.has(group) && !isRecording)) metered[group] = null
     }
     if (request.controls.evBias !== lastRequest?.controls.evBias) metered.exposure = null
   }
@@ -65,13 +68,17 @@ export function createValueController ({ platform: { camera, clock }, isRig }) {
   async function applyValues ({ request, format, isRecording }) {
     const { controls } = request
     const heldGroups = getHeldGroups(controls)
-    discardOutdatedMetering(request, heldGroups)
+    discardOutdatedMetering({ request, heldGroups, isRecording })
     lastRequest = request
     await waitForSetters(camera.setExposureBias(clamp(controls.evBias, format.minEvBias, format.maxEvBias)))
 
     const unmeteredGroups = heldGroups.filter((group) => metered[group] === null)
     if (unmeteredGroups.length > 0 && !isRecording) await runAutoModes(unmeteredGroups)
-    for (const group of unmeteredGroups) metered[group] = camera.getValues()
+    for (const group of unmeteredGroups) {
+      metered[group] = camera.getValues()
+      if (isRecording || !isRunning()) provisionalGroups.add(group)
+      else provisionalGroups.delete(group)
+    }
 
     const whiteBalance = controls.wbK === null ? metered.whiteBalance : controls
     exposure = selectExposure(controls, format)

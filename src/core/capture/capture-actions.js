@@ -13,11 +13,10 @@ export const startSolo = () => async (dispatch, getState, { captureModes }) => {
 export const leaveCaptureMode = () => (dispatch, getState, { captureModes }) => captureModes.leave()
 
 // Runs the pre-take check. The take starts if that finds nothing; otherwise `capture.preTakeCheck` holds the findings.
-export const startTake = () => (dispatch, getState, { captureModes }) => captureModes.getCoordinator()?.startTake([])
+export const startTake = () => (dispatch, getState, { captureModes }) => captureModes.getCoordinator()?.startTake()
 
 // "Record anyway". The check runs again, so a finding that the operator has not seen still asks.
-export const confirmTake = () => (dispatch, getState, { captureModes }) =>
-  captureModes.getCoordinator()?.startTake(getState().capture.preTakeCheck?.findings ?? [])
+export const confirmTake = () => (dispatch, getState, { captureModes }) => captureModes.getCoordinator()?.confirmTake()
 
 export const dismissPreTakeCheck = () => preTakeCheckChanged(null)
 

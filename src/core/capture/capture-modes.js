@@ -46,6 +46,7 @@ export function createCaptureModes (appServices) {
     } finally {
       mode = null
       isClosing = false
+      platform.device.setKeepAwake(false)
       dispatch(captureModeEnded())
     }
   }
@@ -62,6 +63,7 @@ export function createCaptureModes (appServices) {
       await closeMode()
       resetFormatControls()
       mode = await createMode()
+      platform.device.setKeepAwake(true)
       dispatch(captureModeStarted(name))
       publishReadouts()
     })

@@ -36,11 +36,13 @@ export function createCoordinator ({ services, rig, roster }) {
     return [createLeaderView(leaderStatus, distributor.getOwnRevision()), ...roster.getMembers().map((member) => createMemberView(member, context))]
   }
 
+  // A camera that is not running keeps its old format, while the other phones follow the controls.
   function updateGridPeriod () {
     const format = cameraController.getFormat()
     const memberDurationsNs = roster.getMembers().map((member) => member.getStatus().minFrameDurationNs)
     const minFrameDurationsNs = rig ? [format?.minFrameDurationNs, ...memberDurationsNs].filter(Number.isFinite) : []
-    frameTiming.setGridPeriod(selectPeriodNs({ fps: format?.fps ?? getState().camera.controls.fps, minFrameDurationsNs }))
+    const { fps } = cameraController.getStatus() === 'running' ? format : getState().camera.controls
+    frameTiming.setGridPeriod(selectPeriodNs({ fps, minFrameDurationsNs }))
   }
 
   function showReport (deviceId, report) {
@@ -113,6 +115,7 @@ export function createCoordinator ({ services, rig, roster }) {
     handleMemberReport,
     close: localCapture.close,
     startTake: takes.startTake,
+    confirmTake: takes.confirmTake,
     stopTake: takes.stopTake,
     applyControls: distributor.applyControls,
 
@@ -124,7 +127,15 @@ export function createCoordinator ({ services, rig, roster }) {
       member.send(distributor.getSettingsMessage())
       for (const take of takes.getOpenTakes()) take.handleMemberConnected(member)
     },
-    handleMemberLost: (member) => takes.getActiveTake()?.handleMemberLost(member),
-    handleMemberRemoved: (member) => takes.getOpenTakes().forEach((take) => take.releaseMember(member))
+
+    handleMemberLost (member) {
+      stills.releaseDevice(member.id)
+      takes.getActiveTake()?.handleMemberLost(member)
+    },
+
+    handleMemberRemoved (member) {
+      stills.releaseDevice(member.id)
+      for (const take of takes.getOpenTakes()) take.releaseMember(member)
+    }
   }
 }

@@ -29,7 +29,6 @@ export function createLocalCapture ({ platform, sessionLibrary, deviceMonitor, g
   const services = { platform, sessionLibrary, deviceMonitor, cameraController, frameTiming, reporter, rig }
   const findTake = (sessionId) => takes.find((take) => take.sessionId === sessionId)
   const stillCapture = createStillCapture({ ...services, getWriter, isTakeOpen: (sessionId) => findTake(sessionId) !== undefined })
-  platform.device.setKeepAwake(true)
 
   function getWriter (sessionId) {
     if (!writers.has(sessionId)) writers.set(sessionId, createPackageWriter({ clock: platform.clock, sessionLibrary }))
@@ -47,9 +46,7 @@ export function createLocalCapture ({ platform, sessionLibrary, deviceMonitor, g
     reporter.emitReport(report)
   }
 
-  // A repeated start, or one for a session that has ended, is ignored.
   function startTake (command) {
-    if (writers.has(command.sessionId)) return
     for (const earlierTake of takes) {
       if (earlierTake.getReadout().status !== 'stopping') earlierTake.stopNow('operator')
     }
@@ -74,12 +71,11 @@ export function createLocalCapture ({ platform, sessionLibrary, deviceMonitor, g
     const format = cameraController.getFormat()
     const applied = getApplied()
     const timingStatus = frameTiming.getStatus()
-    const isCalibrating = genlockController.isFollowing() && !genlockController.isLocked()
     const { status: takeStatus, droppedFrameCount } = getTakeReadout()
     return {
       device: deviceMonitor.getDevice(),
       cameraStatus: cameraController.getStatus(),
-      settledRevision: isCalibrating || timingStatus.gridErrorNs === null ? null : cameraController.getSettledRevision(),
+      settledRevision: genlockController.isSettled() && timingStatus.gridErrorNs !== null ? cameraController.getSettledRevision() : null,
       applied,
       rejections: cameraController.getRejections(),
       minFrameDurationNs: format && Math.round(format.minFrameDurationNs),
@@ -102,6 +98,7 @@ export function createLocalCapture ({ platform, sessionLibrary, deviceMonitor, g
     captureStill: stillCapture.captureStill,
     storeReport: reporter.storeReport,
     onReport: reporter.onReport,
+    hasSession: (sessionId) => writers.has(sessionId),
     getActiveTake: () => takes[0] ?? null,
 
     // Called four times a second with the current status.
@@ -128,7 +125,6 @@ export function createLocalCapture ({ platform, sessionLibrary, deviceMonitor, g
     async close () {
       frameTiming.close()
       genlockController.close()
-      platform.device.setKeepAwake(false)
       await cameraController.close()
     }
   }

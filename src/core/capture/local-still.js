@@ -49,7 +49,7 @@ export function createStillCapture ({ platform, deviceMonitor, cameraController,
     const directory = `${packageDirectory}/${getStillDirectory(command.id)}`
     await fileSystem.makeDirectory(directory)
     reporter.reportIfLate(command, frameTiming.getRigTimeNs())
-    const syncFrame = await recorder.captureSyncFrame({ directory, hostTimeNs: frameTiming.getGateHostTimeNs(command.gridIndex) })
+    const syncFrame = await recorder.captureSyncFrame({ directory, hostTimeNs: frameTiming.getGateHostTimeNs(command.gridIndex, command.grid) })
     return {
       triggerRigTimeNs: getGridTimeNs(command.grid, command.gridIndex),
       syncCaptureNs: frameTiming.toRigTimeNs(syncFrame.hostTimeNs),
@@ -74,8 +74,11 @@ export function createStillCapture ({ platform, deviceMonitor, cameraController,
     }
   }
 
-  return {
-    captureStill: (command) => enqueueTask(() => captureAndSave(command)),
-    waitUntilDone: () => enqueueTask(() => {})
+  // A take fixes the format itself, and would wait for a hold before it starts.
+  function captureStill (command) {
+    const task = enqueueTask(() => captureAndSave(command))
+    if (!isTakeOpen(command.sessionId)) cameraController.holdFormat(task)
   }
+
+  return { captureStill, waitUntilDone: () => enqueueTask(() => {}) }
 }

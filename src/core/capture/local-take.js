@@ -59,7 +59,8 @@ export function createLocalTake ({ platform, sessionLibrary, deviceMonitor, came
     frameTiming.setTakeGridIndex(command.gridIndex)
     await recorder.startTake({
       directory: `${writer.getLocation().directory}/${deviceMonitor.getDevice().id}`,
-      startHostTimeNs: frameTiming.getGateHostTimeNs(command.gridIndex),
+      // The recorder counts each frame that is missing after this time as dropped.
+      startHostTimeNs: Math.max(frameTiming.getGateHostTimeNs(command.gridIndex), clock.getHostTimeNs()),
       bitsPerSecond: getVideoBitsPerSecond(settings),
       matteOn: settings.matteOn
     })

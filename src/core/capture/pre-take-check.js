@@ -22,8 +22,9 @@ function findSyncProblem ({ status, sync, phaseStatus }, leaderStatus) {
   return phaseStatus === 'aligned' ? [] : describe('phase', 'is not aligned yet. Wait a few seconds.')
 }
 
-function findCameraProblem ({ status: { device, cameraStatus }, hasCurrentSettings }) {
+function findCameraProblem ({ status: { device, cameraStatus, takeStatus }, hasCurrentSettings }) {
   if (cameraStatus !== 'running') return [createCondition(device, 'camera', 'stopped', `The camera on ${device.displayName} is not running.`)]
+  if (takeStatus !== 'idle') return [createCondition(device, 'camera', 'saving', `${device.displayName} is still saving the last take.`)]
   if (!hasCurrentSettings) return [createCondition(device, 'camera', 'busy', `${device.displayName} is still adjusting its camera.`)]
   return []
 }

@@ -39,6 +39,7 @@ export function createStillCoordinator ({ platform, localCapture }) {
   return {
     captureStill,
     addReport: readout.addReport,
+    releaseDevice: readout.releaseDevice,
     isCapturing: readout.isCapturing,
     getReadout: readout.getReadout,
     hasStill: (stillId) => stillIds.has(stillId),

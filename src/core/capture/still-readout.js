@@ -11,17 +11,24 @@ export function createStillReadout (clock) {
 
   const isCapturing = () => still !== null && clock.getHostTimeNs() < still.doneAtNs
 
+  // Stops waiting for a phone. Returns false if it was not awaited.
+  function releaseDevice (deviceId) {
+    if (!still?.pendingDeviceIds.delete(deviceId)) return false
+    if (still.pendingDeviceIds.size === 0) still.doneAtNs = Math.min(still.doneAtNs, clock.getHostTimeNs())
+    return true
+  }
+
   return {
     isCapturing,
+    releaseDevice,
 
     start ({ id, expectedCount, pendingDeviceIds }) {
       still = { id, expectedCount, pendingDeviceIds: new Set(pendingDeviceIds), deliveredCount: 0, doneAtNs: clock.getHostTimeNs() + DELIVERY_TIMEOUT_NS }
     },
 
     addReport (deviceId, report) {
-      if (report.type !== 'still' || report.stillId !== still?.id || !still.pendingDeviceIds.delete(deviceId)) return
-      if (report.capture !== null) still.deliveredCount++
-      if (still.pendingDeviceIds.size === 0) still.doneAtNs = clock.getHostTimeNs()
+      if (report.type !== 'still' || report.stillId !== still?.id) return
+      if (releaseDevice(deviceId) && report.capture !== null) still.deliveredCount++
     },
 
     getReadout () {

@@ -16,7 +16,9 @@ const isPhoneSettled = ({ status, isLost, hasCurrentSettings }) =>
   isLost || ['interrupted', 'failed'].includes(status.cameraStatus) || (hasCurrentSettings && status.takeStatus === 'idle')
 
 export function createTakeCoordinator ({ platform, dispatch, getState, deviceMonitor, publishReadouts, localCapture, getPhones, isBusy, onTakeStart }) {
-  const acceptedSetupKeys = new Set()
+  // The findings that the operator has accepted: for earlier takes, and since the last press of Record.
+  let acceptedSetupKeys = []
+  let confirmedKeys = []
   let openTakes = []
   let preparation = null
 
@@ -37,24 +39,23 @@ export function createTakeCoordinator ({ platform, dispatch, getState, deviceMon
     openTakes = [...openTakes.filter((openTake) => !openTake.isComplete()), take]
   }
 
-  function checkAndBegin (acceptedFindings) {
+  function checkAndBeginTake () {
     const phones = getPhones()
     const findings = runPreTakeCheck(phones)
     const isBlocked = findings.some(({ isBlocking }) => isBlocking)
-    const isAccepted = ({ key }) => acceptedSetupKeys.has(key) || acceptedFindings.some((finding) => finding.key === key)
+    const isAccepted = ({ key }) => acceptedSetupKeys.includes(key) || confirmedKeys.includes(key)
     if (isBlocked || !findings.every(isAccepted)) {
       dispatch(preTakeCheckChanged({ isBlocked, findings }))
       return
     }
-    acceptedSetupKeys.clear()
-    for (const { kind, key } of findings) {
-      if (SETUP_FINDING_KINDS.includes(kind)) acceptedSetupKeys.add(key)
-    }
+    acceptedSetupKeys = findings.filter(({ kind }) => SETUP_FINDING_KINDS.includes(kind)).map(({ key }) => key)
+    confirmedKeys = []
     beginTake(phones)
   }
 
-  async function startTake (acceptedFindings) {
+  async function prepareTake (acceptedKeys) {
     if (preparation !== null || getActiveTake() !== null) return
+    confirmedKeys = acceptedKeys
     const ownPreparation = {}
     const isCancelled = () => preparation !== ownPreparation
     preparation = ownPreparation
@@ -64,8 +65,14 @@ export function createTakeCoordinator ({ platform, dispatch, getState, deviceMon
     await waitUntil(platform.clock, () => isCancelled() || (!isBusy() && getPhones().every(isPhoneSettled)), SETTLE_TIMEOUT_MS)
     if (isCancelled()) return
     preparation = null
-    checkAndBegin(acceptedFindings)
+    checkAndBeginTake()
     publishReadouts()
+  }
+
+  // Answers accumulate, so findings that come and go cannot ask for ever.
+  function confirmTake () {
+    const findings = getState().capture.preTakeCheck?.findings ?? []
+    return prepareTake([...confirmedKeys, ...findings.map(({ key }) => key)])
   }
 
   function stopTake () {
@@ -80,7 +87,8 @@ export function createTakeCoordinator ({ platform, dispatch, getState, deviceMon
   }
 
   return {
-    startTake,
+    startTake: () => prepareTake([]),
+    confirmTake,
     stopTake,
     getReadout,
     getActiveTake,

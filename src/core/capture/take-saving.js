@@ -3,6 +3,7 @@
 import { applyReport } from './session-updates.js'
 
 const NO_FRAMES_REASON = 'The take ended before its first frame.'
+const UNFINISHED_STATES = ['recording', 'interrupted']
 
 // A depth or matte track without frames is not listed.
 const getFrameCounts = (result) => result.frameCount === 0
@@ -26,16 +27,20 @@ export function readTakeReport (session, report) {
   }
 }
 
+// After a writer error the state is left to the repair.
+function getOutcome (session, result) {
+  if (result.frameCount === 0) return { state: 'failed', failureReason: result.errorMessage ?? NO_FRAMES_REASON }
+  return result.endReason === 'writerError' ? {} : { state: 'complete', endRigTimeNs: Math.round(result.lastRigTimeNs + session.frameGrid.periodNs) }
+}
+
 // Resolves with the stored session. If this rejects, the package is left for Recover.
 export async function saveTake ({ writer, sessionLibrary, report, result }) {
-  const addReport = (session) => ({ ...applyReport(session, session.deviceId, report), stopReason: report.stopReason })
-  if (result.frameCount === 0) {
-    return writer.save((session) => ({ ...addReport(session), state: 'failed', failureReason: result.errorMessage ?? NO_FRAMES_REASON }))
-  }
-  if (result.endReason !== 'writerError') {
-    return writer.save((session) => ({ ...addReport(session), state: 'complete', endRigTimeNs: Math.round(result.lastRigTimeNs + session.frameGrid.periodNs) }))
-  }
-  await writer.save(addReport)
+  // A change that fails is written with a later one. By then Recover may have counted the files, and its counts stand.
+  const finishSession = (session) => UNFINISHED_STATES.includes(session.state)
+    ? { ...applyReport(session, session.deviceId, report), stopReason: report.stopReason, ...getOutcome(session, result) }
+    : session
+  const savedSession = await writer.save(finishSession)
+  if (savedSession.state !== 'recording') return savedSession
   const repairedSession = await sessionLibrary.repairPackage(writer.getLocation().directoryName)
   return repairedSession.state === 'recovered' ? writer.save((session) => ({ ...session, state: 'complete' })) : repairedSession
 }

@@ -91,11 +91,16 @@ export function createFrameTiming ({ platform: { camera, clock, recorder }, came
     isReady: () => mapping !== null && grid !== null,
     toRigTimeNs: (hostTimeNs) => toRigTimeNs(mapping, hostTimeNs),
     // Half a period before the frame, so that a small clock error cannot select another one.
-    getGateHostTimeNs: (gridIndex) => Math.min(toHostTimeNs(mapping, getGridTimeNs(grid, gridIndex - 0.5)), clock.getHostTimeNs() + MAX_GATE_DELAY_NS),
+    getGateHostTimeNs: (gridIndex, frameGrid = grid) =>
+      Math.min(toHostTimeNs(mapping, getGridTimeNs(frameGrid, gridIndex - 0.5)), clock.getHostTimeNs() + MAX_GATE_DELAY_NS),
 
     getStatus () {
       resetAfterFormatChange()
-      return { syncMethod: getSyncMethod(), isSensorUnresponsive, gridErrorNs: mapping && meter.getGridErrorNs(getRigTimeNs()) }
+      return {
+        syncMethod: getSyncMethod(),
+        isSensorUnresponsive: isSensorUnresponsive && !genlockController.isFollowing(),
+        gridErrorNs: mapping && meter.getGridErrorNs(getRigTimeNs())
+      }
     },
 
     setMapping (nextMapping) {

@@ -75,6 +75,8 @@ export function createGenlockController ({ platform: { camera, clock, genlock },
     update: followIfReady,
     isFollowing: () => FOLLOWING_STATUSES.includes(status),
     isLocked: () => status === 'locked',
+    // False while the accessory calibrates, and after a change that `onChange` has yet to report.
+    isSettled: () => status !== 'calibrating' && status === genlock.getStatus(),
     // The fault that ended following, which the accessory's own status no longer shows; or null.
     getFaultStatus: () => faultStatus,
     close: () => subscriptions.forEach((unsubscribe) => unsubscribe())

@@ -52,11 +52,13 @@ export function createFollowerClock ({ clock, send, isRecording, onMapping, onSa
   }
 
   // Runs without Wi-Fi too, because each update ends the slew of the one before.
-  const timerId = clock.setInterval(() => {
+  function update () {
     restartAfterPause()
     rigClock.update({ hostTimeNs: clock.getHostTimeNs(), isRecording: isRecording() })
     onMapping(rigClock.getMapping())
-  }, PING_INTERVAL_MS)
+  }
 
-  return { handlePing, close: () => clock.clearInterval(timerId) }
+  const timerId = clock.setInterval(update, PING_INTERVAL_MS)
+
+  return { handlePing, update, close: () => clock.clearInterval(timerId) }
 }

@@ -27,7 +27,7 @@ export function createFollower ({ services, rig, send }) {
   const followerClock = createFollowerClock({
     clock,
     send,
-    isRecording: () => getActiveTake() !== null,
+    isRecording: cameraController.isLocked,
     onMapping: frameTiming.setMapping,
     onSample: (sample) => logClockSample(sample, getActiveTake())
   })
@@ -46,7 +46,10 @@ export function createFollower ({ services, rig, send }) {
     outbox.addReport(report)
     warningList.addReport(deviceId, report)
     stillReadout.addReport(deviceId, report)
-    if (report.type === 'take') publishReadouts()
+    if (report.type !== 'take') return
+    // A take that waits behind this one must not inherit an estimate from before a pause.
+    followerClock.update()
+    publishReadouts()
   })
 
   const handlers = {
@@ -59,11 +62,11 @@ export function createFollower ({ services, rig, send }) {
       outbox.acknowledge(reportCount)
       getActiveTake()?.writer.addSync(deviceId, measurement)
     },
+    // A repeated start, or one for a session that has ended, is ignored.
     start (command) {
-      if (getActiveTake() === null) {
-        warningList.clear()
-        frameTiming.setGrid(command.grid)
-      }
+      if (localCapture.hasSession(command.sessionId)) return
+      warningList.clear()
+      frameTiming.setGrid(command.grid)
       localCapture.startTake(command)
     },
     still (command) {

@@ -98,6 +98,7 @@ export function createMember ({ platform, device, getRigTimeNs, getClockEpoch, o
     disconnect,
     handleMessage,
     markLostIfSilent,
+    sendPing: pinger.sendPing,
     getMeasurement: pinger.getMeasurement,
     getConnectionId: () => connectionId,
     getStatus: () => status,

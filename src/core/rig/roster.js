@@ -14,6 +14,8 @@ export function createRoster ({ platform, deviceMonitor, rigName, getCoordinator
   function connectMember (member, connectionId) {
     member.connect(connectionId)
     member.send({ t: 'admitted', token: member.token, rigName, leaderName: deviceMonitor.getDevice().displayName })
+    // The ping carries the clock epoch, which the member must know before it obeys a repeated start.
+    member.sendPing()
     getCoordinator().handleMemberConnected(member)
   }
 

@@ -3,7 +3,7 @@ import { DEFAULT_SCENE_EV } from '#dev/simulator/camera-controls.js'
 import { PHONE_MODELS } from '#dev/simulator/phone-models.js'
 import {
   admitPhone, createRig, createSoloPhone, findMember, getBannerMessages, getDeviceId, getState, getTrackKinds, pressRecord,
-  readLastPackage, readLastSession, recordTake, runAction, setControls, startRecording
+  readLastPackage, readLastSession, recordTake, runAction, setControls, startRecording, stopRecording
 } from '#test/support/rig-helpers.js'
 import { createTestWorld } from '#test/support/test-world.js'
 
@@ -122,6 +122,29 @@ describe('in a rig', () => {
     const exposureProduct = getExposureProduct(left)
     await setControls(world, leader, { evBias: 1 })
     expect(getExposureProduct(left) / exposureProduct).toBeCloseTo(2, 0)
+  })
+
+  test('a bias that changed during a take is metered after it', async () => {
+    const [leader, left] = await createRig(world)
+    const exposureProduct = getExposureProduct(left)
+    await startRecording(world, leader)
+    await setControls(world, leader, { evBias: 1 })
+    await stopRecording(world, leader)
+    await world.advanceTime(2000)
+    expect(getExposureProduct(left) / exposureProduct).toBeCloseTo(2, 0)
+  })
+
+  test('a metering that was interrupted is repeated', async () => {
+    const [leader] = await createRig(world)
+    const exposureProduct = getExposureProduct(leader)
+    await runAction(world, leader, meterAgain())
+    await world.advanceTime(100)
+    leader.interruptCamera('call')
+    await world.advanceTime(5000)
+    await darkenScene(leader)
+    leader.resumeCamera()
+    await world.advanceTime(3000)
+    expect(getExposureProduct(leader)).toBeGreaterThan(1.5 * exposureProduct)
   })
 
   test('nothing is metered during a take', async () => {

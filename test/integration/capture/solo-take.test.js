@@ -1,4 +1,5 @@
 import { leaveCaptureMode, startSolo, startTake, stopTake } from '#core/capture/capture-actions.js'
+import { delay } from '#core/common/waiting.js'
 import { recoverSession } from '#core/sessions/sessions-actions.js'
 import { updateSettings } from '#core/settings/settings-actions.js'
 import {
@@ -118,6 +119,15 @@ describe('after a fault', () => {
     phone.interruptCamera('error')
     await world.advanceTime(4000)
     expect(getState(phone).camera.status).toBe('running')
+  })
+
+  test('the camera restarts following an error that arrives before its configuration has resolved', async () => {
+    phone = await world.addPhone({ platformOverrides: ({ camera, clock }) => ({ camera: { ...camera, configure: (request) => camera.configure(request).finally(() => delay(clock, 200)) } }) })
+    await runAction(world, phone, startSolo())
+    await world.waitUntil(() => phone.getPreviewState() !== null)
+    phone.interruptCamera('error')
+    await world.advanceTime(5000)
+    expect(phone.getPreviewState()).not.toBeNull()
   })
 
   test('an interruption that the system never ends is cleared when the app becomes active', async () => {

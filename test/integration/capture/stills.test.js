@@ -1,3 +1,4 @@
+import { updateControls } from '#core/camera/camera-actions.js'
 import { captureStill } from '#core/capture/capture-actions.js'
 import { deleteSession } from '#core/sessions/sessions-actions.js'
 import { PHONE_MODELS } from '#dev/simulator/phone-models.js'
@@ -81,6 +82,26 @@ test('the confirmation counts only the phones that delivered', async () => {
   left.interruptCamera('call')
   await takeStill(leader)
   expect(getState(leader).capture.still).toMatchObject({ deliveredCount: 2, expectedCount: 3 })
+})
+
+test('the confirmation does not wait for a phone that is lost', async () => {
+  const [leader, left] = await createRig(world)
+  left.setWifi(false)
+  leader.store.dispatch(captureStill())
+  await world.advanceTime(3500)
+  expect(getState(leader).capture.still).toMatchObject({ status: 'done', deliveredCount: 1 })
+})
+
+test('a change of frame rate right after the trigger does not cost any phone its sync frame', async () => {
+  const phones = await createRig(world)
+  phones[0].store.dispatch(captureStill())
+  phones[0].store.dispatch(updateControls({ fps: 60 }))
+  await world.advanceTime(3000)
+  for (const phone of phones) {
+    const [{ triggerRigTimeNs, syncCaptureNs, detailMissingReason }] = readLastSession(world, phone).stills
+    expect(Math.abs(syncCaptureNs - triggerRigTimeNs)).toBeLessThan(500e3)
+    expect(detailMissingReason).toBeNull()
+  }
 })
 
 describe('on a phone that takes no detail shot in log', () => {

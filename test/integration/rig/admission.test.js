@@ -78,6 +78,14 @@ describe('after five wrong codes', () => {
   })
 })
 
+test('the screen stays on while a phone waits, and not after it is declined', async () => {
+  await requestToJoin(world, leader, phone)
+  expect(phone.getConditions().isKeptAwake).toBe(true)
+  await runAction(world, leader, declineDevice(getDeviceId(phone)))
+  await world.advanceTime(500)
+  expect(phone.getConditions().isKeptAwake).toBe(false)
+})
+
 test('a declined phone is told so', async () => {
   await requestToJoin(world, leader, phone)
   leader.store.dispatch(declineDevice(getDeviceId(phone)))

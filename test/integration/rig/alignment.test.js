@@ -102,6 +102,32 @@ describe('genlock', () => {
     expect(readLastSession(world, phone).state).toBe('complete')
   })
 
+  test('with a signal of another rate does not end a take that starts as following begins', async () => {
+    const phone = await createSoloPhone(world)
+    phone.setGenlockSignal({ fps: 25 })
+    await world.waitUntil(() => phone.platform.genlock.getStatus() === 'calibrating')
+    await recordTake(world, phone, 3000)
+    expect(readLastSession(world, phone)).toMatchObject({ state: 'complete', stopReason: 'operator' })
+  })
+
+  test('with a signal of another rate leaves a working camera when a control changes at the same time', async () => {
+    const phone = await createSoloPhone(world)
+    phone.setGenlockSignal({ fps: 25 })
+    await world.waitUntil(() => phone.platform.genlock.getStatus() === 'calibrating')
+    await world.advanceTime(900)
+    await setControls(world, phone, { parityLocked: true })
+    await world.advanceTime(5000)
+    expect(phone.getPreviewState()).not.toBeNull()
+  })
+
+  test('aligns a sensor that ignores requests', async () => {
+    const [leader, left] = await createRig(world)
+    left.setSensorResponsive(false)
+    await world.waitUntil(() => findMember(leader, left).phaseStatus === 'unresponsive', { timeoutMs: 60000 })
+    await setSignal([leader, left], { fps: 30 })
+    expect(findMember(leader, left).phaseStatus).toBe('aligned')
+  })
+
   test('locks once the frame rate matches a signal that did not', async () => {
     const phone = await createSoloPhone(world)
     await setSignal([phone], { fps: 24 })

@@ -2,7 +2,7 @@ import { leaveCaptureMode, stopTake } from '#core/capture/capture-actions.js'
 import { removeDevice } from '#core/rig/rig-actions.js'
 import {
   admitPhone, createRig, findMember, getDeviceId, getState, readLastPackage, readLastSession, readPackages,
-  recordTake, runAction, startRecording, stopRecording
+  recordTake, runAction, setWifi, startRecording, stopRecording
 } from '#test/support/rig-helpers.js'
 import { createTestWorld } from '#test/support/test-world.js'
 
@@ -15,40 +15,35 @@ beforeEach(async () => {
   ;[leader, left] = await createRig(world)
 })
 
-async function setWifi (phone, hasWifi, durationMs = 5000) {
-  phone.setWifi(hasWifi)
-  await world.advanceTime(durationMs)
-}
-
 const getFrameCount = (phone) => readLastPackage(world, phone).readFrames().length
 const getStopReasons = () => readLastSession(world, leader).devices.map(({ stopReason }) => stopReason)
 
 describe('a follower without Wi-Fi', () => {
   test('is lost after 3 s and not before', async () => {
-    await setWifi(left, false, 2800)
+    await setWifi(world, left, false, 2800)
     expect(findMember(leader, left).status).toBe('admitted')
     await world.advanceTime(500)
     expect(findMember(leader, left).status).toBe('lost')
   })
 
   test('reconnects without a new admission', async () => {
-    await setWifi(left, false)
-    await setWifi(left, true)
+    await setWifi(world, left, false)
+    await setWifi(world, left, true)
     expect(findMember(leader, left)).toMatchObject({ status: 'admitted', sync: { badge: 'good' } })
   })
 
   test('loses no frame during a dropout', async () => {
     await startRecording(world, leader)
-    await setWifi(left, false)
-    await setWifi(left, true)
+    await setWifi(world, left, false)
+    await setWifi(world, left, true)
     await stopRecording(world, leader)
     expect(getFrameCount(left)).toBe(getFrameCount(leader))
   })
 
   test('has its gap saved in both packages', async () => {
     await startRecording(world, leader)
-    await setWifi(left, false)
-    await setWifi(left, true)
+    await setWifi(world, left, false)
+    await setWifi(world, left, true)
     await stopRecording(world, leader)
     for (const phone of [leader, left]) {
       const [gap, ...otherGaps] = readLastSession(world, phone).gaps
@@ -59,44 +54,44 @@ describe('a follower without Wi-Fi', () => {
 
   test('receives the stop that it missed and delivers its report', async () => {
     await startRecording(world, leader)
-    await setWifi(left, false)
+    await setWifi(world, left, false)
     await stopRecording(world, leader)
-    await setWifi(left, true)
+    await setWifi(world, left, true)
     expect(readLastSession(world, left).state).toBe('complete')
     expect(getStopReasons()).toEqual(['operator', 'operator'])
   })
 
   test('ends the take that it was in and joins the one that is running', async () => {
     await startRecording(world, leader)
-    await setWifi(left, false)
+    await setWifi(world, left, false)
     await stopRecording(world, leader)
     await startRecording(world, leader)
-    await setWifi(left, true)
+    await setWifi(world, left, true)
     await stopRecording(world, leader)
     expect(readPackages(world, left).map(({ session }) => [session.name, session.state])).toEqual([['Take 1', 'complete'], ['Take 2', 'complete']])
   })
 
   test('is listed as not started in a take that it missed completely', async () => {
-    await setWifi(left, false)
+    await setWifi(world, left, false)
     await recordTake(world, leader)
-    await setWifi(left, true)
+    await setWifi(world, left, true)
     expect(getStopReasons()).toEqual(['operator', 'startFailed'])
     expect(readPackages(world, left)).toEqual([])
   })
 
   test('can stop locally, and reports that when it returns', async () => {
     await startRecording(world, leader)
-    await setWifi(left, false)
+    await setWifi(world, left, false)
     await runAction(world, left, stopTake())
-    await setWifi(left, true)
+    await setWifi(world, left, true)
     await stopRecording(world, leader)
     expect(getStopReasons()).toEqual(['operator', 'localStop'])
   })
 
   test('learns on its return that it was removed', async () => {
-    await setWifi(left, false)
+    await setWifi(world, left, false)
     leader.store.dispatch(removeDevice(getDeviceId(left)))
-    await setWifi(left, true)
+    await setWifi(world, left, true)
     expect(getState(left).rig.connection).toBe('removed')
   })
 })

@@ -1,0 +1,45 @@
+// What happens between the operator's last change and the start of a take.
+
+import { confirmTake } from '#core/capture/capture-actions.js'
+import { delay } from '#core/common/waiting.js'
+import { createRig, getState, pressRecord, readLastPackage, recordTake, runAction, setControls, startRecording, stopRecording } from '#test/support/rig-helpers.js'
+import { createTestWorld } from '#test/support/test-world.js'
+
+let world
+
+beforeEach(() => { world = createTestWorld() })
+
+test('"Record anyway" does not ask again about a finding that went and returned', async () => {
+  const [leader, left, right] = await createRig(world, { followers: [{}, {}] })
+  async function setHotPhone (hotPhone) {
+    for (const phone of [left, right]) phone.setThermal(phone === hotPhone ? 'serious' : 'nominal')
+    await world.advanceTime(2000)
+  }
+  await setHotPhone(left)
+  await pressRecord(world, leader)
+  await setHotPhone(right)
+  await runAction(world, leader, confirmTake())
+  expect(getState(leader).capture.preTakeCheck.findings).toMatchObject([{ message: 'Right is hot and may stop early.' }])
+  await setHotPhone(left)
+  await runAction(world, leader, confirmTake())
+  expect(getState(leader).capture).toMatchObject({ preTakeCheck: null, take: { status: 'starting' } })
+})
+
+test('the pre-take check names a follower that is still saving the last take', async () => {
+  const slowMeasurement = ({ clock, fileSystem }) =>
+    ({ fileSystem: { ...fileSystem, measureDirectory: (path) => delay(clock, 10000).then(() => fileSystem.measureDirectory(path)) } })
+  const [leader] = await createRig(world, { followers: [{ platformOverrides: slowMeasurement }] })
+  await recordTake(world, leader)
+  expect((await pressRecord(world, leader))?.findings).toMatchObject([{ message: 'Left is still saving the last take.' }])
+})
+
+test("the frame grid follows a change of frame rate while the leader's camera is interrupted", async () => {
+  const [leader, left] = await createRig(world)
+  leader.interruptCamera('call')
+  await world.advanceTime(100)
+  await setControls(world, leader, { fps: 60 })
+  await startRecording(world, leader)
+  await stopRecording(world, leader)
+  const frames = readLastPackage(world, left).readFrames()
+  expect(frames.map(({ rigFrameIndex }) => rigFrameIndex)).toEqual(frames.map(({ index }) => index))
+})

@@ -60,7 +60,7 @@ export function createCamera ({ cameraFactory, captureModule, previewOutput }) {
     const [controller] = await session.configure([{
       input: deviceFactory.getCameraForId(deviceId),
       outputs: outputs.map((output) => ({ output, mirrorMode: 'off' })),
-      constraints: getConstraints({ request, deviceFormats, videoOutput })
+      constraints: getConstraints({ request, deviceFormats, videoOutput, photoOutput })
     }])
     await captureModule.attachCamera(controller, previewOutput)
     await session.start()

@@ -15,6 +15,7 @@ async function startTestCamera ({ request, ...options } = {}) {
 
 const getOutputKinds = (state) => state.connection.outputs.map(({ output }) => output.kind)
 const getFrameRates = (state) => state.connection.constraints.flatMap((constraint) => constraint.fps ?? [])
+const getPreferences = (state) => state.connection.constraints.flatMap((constraint) => constraint.resolutionBias?.kind ?? constraint.fps ?? [])
 
 describe('capabilities', () => {
   test('a depth format is limited to the rate of its depth', async () => {
@@ -49,6 +50,14 @@ describe('configuration', () => {
 
   test('a faster format of the same size is preferred, after the requested rate', async () => {
     expect(getFrameRates((await startTestCamera()).state)).toEqual([30, 31])
+  })
+
+  test('a full-sensor photo weighs less than the requested rate and more than a faster format', async () => {
+    expect(getPreferences((await startTestCamera()).state).slice(-3)).toEqual([30, 'photo', 31])
+  })
+
+  test('the photo size has no weight in log', async () => {
+    expect(getPreferences((await startTestCamera({ request: { logProfile: true } })).state)).not.toContain('photo')
   })
 
   test('no faster format is preferred where it would lose the log profile', async () => {

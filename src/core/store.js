@@ -5,6 +5,7 @@ import { createCaptureModes } from '#core/capture/capture-modes.js'
 import { captureReducer } from '#core/capture/capture-slice.js'
 import { createDeviceMonitor } from '#core/device/device-monitor.js'
 import { deviceReducer } from '#core/device/device-slice.js'
+import { createKeepAwakeListener } from '#core/device/keep-awake.js'
 import { rigReducer } from '#core/rig/rig-slice.js'
 import { createSessionLibrary } from '#core/sessions/session-library.js'
 import { sessionsReducer } from '#core/sessions/sessions-slice.js'
@@ -22,5 +23,6 @@ export function createStore (platform) {
   services.deviceMonitor = createDeviceMonitor({ platform, dispatch, getState })
   services.sessionLibrary = createSessionLibrary({ platform, dispatch })
   services.captureModes = createCaptureModes({ ...services, dispatch, getState })
+  store.subscribe(createKeepAwakeListener({ platform, getState }))
   return store
 }

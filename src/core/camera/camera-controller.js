@@ -29,6 +29,7 @@ export function createCameraController ({ platform, deviceMonitor, isRig }) {
   let interruptionReason = null
   let failure = null
   let pendingTaskCount = 0
+  let resumeTimerId = null
   let holdCount = 0
   let isLocked = false
   let isClosed = false
@@ -39,6 +40,7 @@ export function createCameraController ({ platform, deviceMonitor, isRig }) {
     return format ? 'running' : 'starting'
   }
 
+  // `message` is null for an error that the camera did not describe.
   function markFailed (message) {
     failure = { message, atNs: clock.getHostTimeNs() }
     formatRequest = null
@@ -58,7 +60,7 @@ export function createCameraController ({ platform, deviceMonitor, isRig }) {
     format = null
     format = await camera.configure(nextFormatRequest)
     // An error that arrived meanwhile has stopped the camera again.
-    if (failure !== previousFailure) throw new Error(failure.message)
+    if (failure !== previousFailure) return
     formatRequest = nextFormatRequest
     failure = null
   }
@@ -121,21 +123,23 @@ export function createCameraController ({ platform, deviceMonitor, isRig }) {
 
   function handleInterruption ({ reason }) {
     interruptionReason = reason === 'error' ? null : reason
-    if (reason === 'error') markFailed('the camera reported an error')
+    if (reason === 'error') markFailed(null)
     if (reason === null) reapplyRequest()
   }
 
-  // iOS does not end every microphone interruption. A new configuration does, or reports it again.
+  // iOS does not end every interruption. A new configuration does, or reports it again.
   function restartIfInterrupted () {
-    if (interruptionReason === null || interruptionReason === 'background' || isClosed) return
+    if (interruptionReason === null || isClosed) return
     interruptionReason = null
     restart()
   }
 
-  const subscriptions = [
-    camera.onInterruption(handleInterruption),
-    platform.device.onAppStateChange((appState) => appState === 'active' && clock.setTimeout(restartIfInterrupted, RESUME_TIMEOUT_MS))
-  ]
+  function handleAppState (appState) {
+    clock.clearTimeout(resumeTimerId)
+    if (appState === 'active') resumeTimerId = clock.setTimeout(restartIfInterrupted, RESUME_TIMEOUT_MS)
+  }
+
+  const subscriptions = [camera.onInterruption(handleInterruption), platform.device.onAppStateChange(handleAppState)]
 
   return {
     getStatus,
@@ -148,7 +152,7 @@ export function createCameraController ({ platform, deviceMonitor, isRig }) {
     getCustomExposure: valueController.getCustomExposure,
     getFormat: () => format,
     getRejections: () => rejections,
-    getProblem: () => ({ interruptionReason, errorMessage: failure?.message ?? null }),
+    getProblem: () => ({ reason: failure ? 'error' : interruptionReason, errorMessage: failure?.message ?? null }),
     isIdle: () => pendingTaskCount === 0 && holdCount === 0,
     isLocked: () => isLocked,
     getSettledRevision: () => pendingTaskCount === 0 ? appliedRequest?.revision ?? null : null,

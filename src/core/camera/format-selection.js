@@ -5,7 +5,7 @@ const PREFERRED_PIXEL_COUNT = 1920 * 1440
 const isFourByThree = ({ width, height }) => width * 3 === height * 4
 const getSizeDistance = ({ width, height }) => Math.abs(Math.log(width * height / PREFERRED_PIXEL_COUNT))
 
-function prefer (formats, isPreferred) {
+function applyPreference (formats, isPreferred) {
   const preferredFormats = formats.filter(isPreferred)
   return preferredFormats.length > 0 ? preferredFormats : formats
 }
@@ -19,7 +19,7 @@ export function selectFormat (formats, { fps, depthOn, logProfile }) {
     (format) => !logProfile || format.supportsLog,
     isFourByThree
   ]
-  const [format] = [...preferences.reduce(prefer, formats)].sort((first, second) => getSizeDistance(first) - getSizeDistance(second))
+  const [format] = [...preferences.reduce(applyPreference, formats)].sort((first, second) => getSizeDistance(first) - getSizeDistance(second))
   return {
     width: format.width,
     height: format.height,

@@ -46,7 +46,6 @@ export function createCaptureModes (appServices) {
     } finally {
       mode = null
       isClosing = false
-      platform.device.setKeepAwake(false)
       dispatch(captureModeEnded())
     }
   }
@@ -63,7 +62,6 @@ export function createCaptureModes (appServices) {
       await closeMode()
       resetFormatControls()
       mode = await createMode()
-      platform.device.setKeepAwake(true)
       dispatch(captureModeStarted(name))
       publishReadouts()
     })

@@ -19,7 +19,7 @@ const initialState = {
   preTakeCheck: null,
   // For a few seconds from each still: { id, status: 'capturing' | 'done', deliveredCount, expectedCount }.
   still: null,
-  // Newest first: { key, kind, deviceId, message }. A warning about a condition goes when the condition ends.
+  // { key, kind, deviceId, message }: events, newest first, then the conditions that hold now, in the order of the phones.
   warnings: [],
   dismissedWarningKeys: []
 }

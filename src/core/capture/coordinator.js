@@ -7,7 +7,7 @@ import { selectPeriodNs } from '#core/phase/frame-grid.js'
 import { createControlDistributor } from './control-distributor.js'
 import { createLostCondition, findConditions } from './device-conditions.js'
 import { createLocalCapture } from './local-capture.js'
-import { createLeaderView, createMemberView } from './phone-views.js'
+import { createLeaderSnapshot, createMemberSnapshot } from './phone-snapshots.js'
 import { createStillCoordinator } from './still-coordinator.js'
 import { createTakeCoordinator } from './take-coordinator.js'
 import { createWarningList } from './warning-list.js'
@@ -21,9 +21,9 @@ export function createCoordinator ({ services, rig, roster }) {
   const warningList = createWarningList()
   const distributor = createControlDistributor({ getState, cameraController, roster })
   const stills = createStillCoordinator({ platform, localCapture })
-  const takes = createTakeCoordinator({ ...services, localCapture, getPhones, isBusy: stills.isCapturing, onTakeStart })
+  const takes = createTakeCoordinator({ ...services, localCapture, getPhones, isCapturingStill: stills.isCapturing, onTakeStart: handleTakeStart })
 
-  function onTakeStart () {
+  function handleTakeStart () {
     warningList.clear()
     stills.endStillsSession()
   }
@@ -33,7 +33,7 @@ export function createCoordinator ({ services, rig, roster }) {
     distributor.sendChanges()
     const leaderStatus = localCapture.getStatus()
     const context = { leaderStatus, periodNs: frameTiming.getGrid().periodNs, revision: distributor.getSettingsMessage().revision }
-    return [createLeaderView(leaderStatus, distributor.getOwnRevision()), ...roster.getMembers().map((member) => createMemberView(member, context))]
+    return [createLeaderSnapshot(leaderStatus, distributor.getOwnRevision()), ...roster.getMembers().map((member) => createMemberSnapshot(member, context))]
   }
 
   // A camera that is not running keeps its old format, while the other phones follow the controls.

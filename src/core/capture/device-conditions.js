@@ -17,10 +17,10 @@ export function findThermalConditions ({ device }) {
 
 export function findStorageConditions ({ device, storageReserveBytes, estimatedBytesPerS }) {
   if (device.freeBytes === null) return []
-  const describe = (detail, text) => [createCondition(device, 'storage', detail, `${device.displayName} has ${formatBytes(device.freeBytes)} of storage left, ${text}`)]
-  if (isNearlyFull(device)) return describe('full', 'too little to record. Delete or export some takes.')
-  if (device.freeBytes < estimatedBytesPerS * MIN_RECORDING_TIME_S) return describe('low', 'less than 5 minutes of recording.')
-  if (device.freeBytes < storageReserveBytes) return describe('reserve', `below its ${formatBytes(storageReserveBytes)} reserve.`)
+  const createConditions = (detail, text) => [createCondition(device, 'storage', detail, `${device.displayName} has ${formatBytes(device.freeBytes)} of storage left, ${text}`)]
+  if (isNearlyFull(device)) return createConditions('full', 'too little to record. Delete or export some takes.')
+  if (device.freeBytes < estimatedBytesPerS * MIN_RECORDING_TIME_S) return createConditions('low', 'less than 5 minutes of recording.')
+  if (device.freeBytes < storageReserveBytes) return createConditions('reserve', `below its ${formatBytes(storageReserveBytes)} reserve.`)
   return []
 }
 

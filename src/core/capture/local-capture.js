@@ -8,7 +8,7 @@ import { createFrameTiming } from '#core/phase/frame-timing.js'
 import { createGenlockController } from '#core/phase/genlock-controller.js'
 
 import { IDLE_TAKE } from './capture-slice.js'
-import { createStillCapture } from './local-still.js'
+import { createStillCapture } from './still-capture.js'
 import { createLocalTake } from './local-take.js'
 import { createPackageWriter } from './package-writer.js'
 import { createMissedTakeReport, createReporter } from './reporter.js'
@@ -23,7 +23,7 @@ export function createLocalCapture ({ platform, sessionLibrary, deviceMonitor, g
 
   const reporter = createReporter({ platform, deviceMonitor, writers })
   const cameraController = createCameraController({ platform, deviceMonitor, isRig: role !== 'solo' })
-  const raiseWarning = (kind, describe) => reporter.raiseWarning(takes[0]?.sessionId ?? null, kind, describe)
+  const raiseWarning = (kind, formatMessage) => reporter.raiseWarning(takes[0]?.sessionId ?? null, kind, formatMessage)
   const genlockController = createGenlockController({ platform, cameraController, raiseWarning })
   const frameTiming = createFrameTiming({ platform, cameraController, genlockController, role })
   const services = { platform, sessionLibrary, deviceMonitor, cameraController, frameTiming, reporter, rig }
@@ -122,10 +122,10 @@ export function createLocalCapture ({ platform, sessionLibrary, deviceMonitor, g
     // Resolves when every take and still is saved. The caller stops a running take first.
     waitUntilSaved: () => Promise.all([enqueueTake(() => {}), stillCapture.waitUntilDone()]),
 
-    async close () {
+    close () {
       frameTiming.close()
       genlockController.close()
-      await cameraController.close()
+      return cameraController.close()
     }
   }
 }

@@ -8,7 +8,7 @@ import { getGridTimeNs } from '#core/phase/frame-grid.js'
 import { findConditions } from './device-conditions.js'
 import { MAX_SYNC_METHOD_COUNT } from './report-schema.js'
 import { createSession, setSyncMethods, setTracks } from './session-updates.js'
-import { getStopCause } from './stop-messages.js'
+import { STOP_CAUSES } from './stop-messages.js'
 import { getVideoBitsPerSecond, isNearlyFull } from './storage-estimate.js'
 import { createTakeReport, readTakeReport, saveTake } from './take-saving.js'
 
@@ -85,7 +85,7 @@ export function createLocalTake ({ platform, sessionLibrary, deviceMonitor, came
   }
 
   function warnAboutEnd (reason, result) {
-    const cause = getStopCause(reason)
+    const cause = STOP_CAUSES[reason]
     if (reason === 'startFailed') reporter.raiseWarning(sessionId, 'takeFailed', (name) => `${name} could not start recording. ${result.errorMessage}`)
     else if (cause) reporter.raiseWarning(sessionId, 'takeFailed', (name) => `${name} stopped recording because ${cause}.`)
   }

@@ -13,13 +13,13 @@ export const SETUP_FINDING_KINDS = ['controlRejected', 'genlock']
 
 function findSyncProblem ({ status, sync, phaseStatus }, leaderStatus) {
   const { device } = status
-  const describe = (kind, text) => [createCondition(device, kind, kind, `${device.displayName} ${text}`)]
-  if (sync.badge === 'noData') return describe('clock', 'has no clock data yet. Wait a few seconds.')
+  const createConditions = (kind, text) => [createCondition(device, kind, kind, `${device.displayName} ${text}`)]
+  if (sync.badge === 'noData') return createConditions('clock', 'has no clock data yet. Wait a few seconds.')
   if (status.syncMethod === 'genlock' && leaderStatus.syncMethod !== 'genlock') {
-    return describe('genlock', 'follows genlock but the leader does not, so their frames will not line up. Connect the leader too, or unplug it.')
+    return createConditions('genlock', 'follows genlock but the leader does not, so their frames will not line up. Connect the leader too, or unplug it.')
   }
-  if (phaseStatus === 'unresponsive') return describe('phase', 'is not aligned: its camera ignores timing changes.')
-  return phaseStatus === 'aligned' ? [] : describe('phase', 'is not aligned yet. Wait a few seconds.')
+  if (phaseStatus === 'unresponsive') return createConditions('phase', 'is not aligned: its camera ignores timing changes.')
+  return phaseStatus === 'aligned' ? [] : createConditions('phase', 'is not aligned yet. Wait a few seconds.')
 }
 
 function findCameraProblem ({ status: { device, cameraStatus, takeStatus }, hasCurrentSettings }) {

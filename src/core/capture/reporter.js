@@ -34,9 +34,9 @@ export function createReporter ({ platform, deviceMonitor, writers }) {
     reportEvent.emit(report)
   }
 
-  // `describe` receives this phone's name.
-  function raiseWarning (sessionId, kind, describe) {
-    sendReport(createWarningReport(platform, { sessionId, kind, message: describe(deviceMonitor.getDevice().displayName) }))
+  // `formatMessage` receives this phone's name.
+  function raiseWarning (sessionId, kind, formatMessage) {
+    sendReport(createWarningReport(platform, { sessionId, kind, message: formatMessage(deviceMonitor.getDevice().displayName) }))
   }
 
   function reportIfLate ({ sessionId, t: command, atRigNs }, rigTimeNs) {
@@ -46,5 +46,5 @@ export function createReporter ({ platform, deviceMonitor, writers }) {
     raiseWarning(sessionId, 'lateCommand', (name) => `${name} was ${Math.ceil(latenessNs / NS_PER_MS)} ms late for the ${command}.`)
   }
 
-  return { storeReport, sendReport, raiseWarning, reportIfLate, emitReport: reportEvent.emit, onReport: reportEvent.subscribe }
+  return { storeReport, raiseWarning, reportIfLate, emitReport: reportEvent.emit, onReport: reportEvent.subscribe }
 }

@@ -1,16 +1,13 @@
-// What the operator is told when one phone's recording ends without the Stop button.
+// Why one phone's recording ended without an order from its leader. Each text follows "because".
 
-const CAUSES = {
-  localStop: 'it was stopped on that phone',
-  thermal: 'it is too hot',
-  storage: 'its storage is nearly full',
-  writerError: 'it could not write to storage',
+export const STOP_CAUSES = {
+  localStop: 'the take was ended on the phone itself',
+  thermal: 'the phone was too hot',
+  storage: 'storage was nearly full',
+  writerError: 'the video could not be written',
   background: 'Phaseline went to the background',
   call: 'a call interrupted the camera',
   otherApp: 'another app took the camera',
   systemPressure: 'iOS paused the camera to cool the phone',
   cameraError: 'the camera reported an error'
 }
-
-// Returns null for a stop that the leader ordered.
-export const getStopCause = (stopReason) => CAUSES[stopReason] ?? null

@@ -13,7 +13,7 @@ const AUDIO_BYTES_PER_S = 96000
 
 export const MIN_RECORDING_TIME_S = 5 * 60
 // A take stops here, which leaves room to finish the movie and session.json.
-export const NEARLY_FULL_BYTES = 100 * BYTES_PER_MB
+const NEARLY_FULL_BYTES = 100 * BYTES_PER_MB
 
 export const getVideoBitsPerSecond = ({ width, height, fps, logProfile }) =>
   Math.round(width * height * fps * (logProfile ? LOG_BITS_PER_PIXEL : BITS_PER_PIXEL))

@@ -15,7 +15,7 @@ const SETTLE_TIMEOUT_MS = 4000
 const isPhoneSettled = ({ status, isLost, hasCurrentSettings }) =>
   isLost || ['interrupted', 'failed'].includes(status.cameraStatus) || (hasCurrentSettings && status.takeStatus === 'idle')
 
-export function createTakeCoordinator ({ platform, dispatch, getState, deviceMonitor, publishReadouts, localCapture, getPhones, isBusy, onTakeStart }) {
+export function createTakeCoordinator ({ platform, dispatch, getState, deviceMonitor, publishReadouts, localCapture, getPhones, isCapturingStill, onTakeStart }) {
   // The findings that the operator has accepted: for earlier takes, and since the last press of Record.
   let acceptedSetupKeys = []
   let confirmedKeys = []
@@ -62,7 +62,7 @@ export function createTakeCoordinator ({ platform, dispatch, getState, deviceMon
     dispatch(preTakeCheckChanged(null))
     publishReadouts()
     await deviceMonitor.refresh()
-    await waitUntil(platform.clock, () => isCancelled() || (!isBusy() && getPhones().every(isPhoneSettled)), SETTLE_TIMEOUT_MS)
+    await waitUntil(platform.clock, () => isCancelled() || (!isCapturingStill() && getPhones().every(isPhoneSettled)), SETTLE_TIMEOUT_MS)
     if (isCancelled()) return
     preparation = null
     checkAndBeginTake()

@@ -38,7 +38,7 @@ export function createFrameTiming ({ platform: { camera, clock, recorder }, came
     steering = null
   }
 
-  function steer (startsNs, exposure) {
+  function steerSensor (startsNs, exposure) {
     // A frame cannot be shorter than its exposure.
     const minDurationNs = Math.max(format.minFrameDurationNs, exposure.shutterS * NS_PER_S)
     if (steering?.minDurationNs !== minDurationNs) steering = { minDurationNs, aligner: createPhaseAligner({ minDurationNs }) }
@@ -73,7 +73,7 @@ export function createFrameTiming ({ platform: { camera, clock, recorder }, came
     else tracker = null
 
     if (isGridSource() || genlockController.isFollowing() || exposure === null) stopSteering()
-    else steer(startsNs, exposure)
+    else steerSensor(startsNs, exposure)
 
     meter.addExposureStarts(startsNs, grid)
   }

@@ -20,7 +20,7 @@ export function createGenlockController ({ platform: { camera, clock, genlock },
       format !== followedFormat && format.fps !== mismatchedFps && clock.getHostTimeNs() >= retryAtNs
   }
 
-  async function follow () {
+  async function startFollowing () {
     if (!canFollow()) return
     followedFormat = cameraController.getFormat()
     try {
@@ -31,12 +31,12 @@ export function createGenlockController ({ platform: { camera, clock, genlock },
   }
 
   function followIfReady () {
-    if (canFollow()) cameraController.runTask(follow)
+    if (canFollow()) cameraController.runTask(startFollowing)
   }
 
   // A failed unfollow leaves nothing to undo: the next change of format ends following too.
   // The frame duration is set again, because following replaced it and Solo does not steer.
-  function unfollow () {
+  function stopFollowing () {
     cameraController.runTask(async () => {
       await genlock.unfollow().catch(() => {})
       if (followedFormat !== null) camera.setFrameDuration(NS_PER_S / followedFormat.fps)
@@ -46,8 +46,8 @@ export function createGenlockController ({ platform: { camera, clock, genlock },
 
   function handleMismatch () {
     mismatchedFps = followedFormat?.fps ?? null
-    raiseWarning('genlockMismatch', (name) => `The genlock signal on ${name} is not ${mismatchedFps} fps. Change the signal or the frame rate; until then it uses software alignment.`)
-    unfollow()
+    raiseWarning('genlockMismatch', (name) => `The genlock signal on ${name} is not ${mismatchedFps} fps. It uses software alignment until you change the frame rate, or change the signal and plug the accessory in again.`)
+    stopFollowing()
     cameraController.restart()
   }
 
@@ -64,7 +64,7 @@ export function createGenlockController ({ platform: { camera, clock, genlock },
     } else if ((hasStoppedFollowing || status === 'signalLost') && followedFormat === cameraController.getFormat()) {
       retryAtNs = clock.getHostTimeNs() + RETRY_DELAY_NS
       if (previousStatus === 'locked') raiseWarning('genlockLost', (name) => `${name} lost genlock and continues with software alignment. Check its cable.`)
-      unfollow()
+      stopFollowing()
     }
     followIfReady()
   }

@@ -21,7 +21,7 @@ export function createAdmission ({ platform, rigId, roster, publishReadouts }) {
     rigTransport.close(connectionId)
   }
 
-  function refuse (connection, reason) {
+  function refuseConnection (connection, reason) {
     rigTransport.send(connection.connectionId, { t: 'refused', reason })
     closeConnection(connection)
   }
@@ -36,16 +36,16 @@ export function createAdmission ({ platform, rigId, roster, publishReadouts }) {
   function handleJoin (connection, request) {
     if (connection.device === null) {
       const reason = findJoinRefusal(connection, request)
-      if (reason) return refuse(connection, reason)
+      if (reason) return refuseConnection(connection, reason)
       const earlierRequest = findRequest(request.device.id)
-      if (earlierRequest) refuse(earlierRequest, 'duplicateDevice')
+      if (earlierRequest) refuseConnection(earlierRequest, 'duplicateDevice')
       connection.device = request.device
     }
     rigTransport.send(connection.connectionId, { t: 'waiting' })
   }
 
   function handleRejoin (connection, { deviceId, token }) {
-    if (!roster.isTokenValid(deviceId, token)) return refuse(connection, 'removed')
+    if (!roster.isTokenValid(deviceId, token)) return refuseConnection(connection, 'removed')
     connections.delete(connection.connectionId)
     roster.reconnectMember(deviceId, connection.connectionId)
   }
@@ -53,10 +53,10 @@ export function createAdmission ({ platform, rigId, roster, publishReadouts }) {
   function handleMessage (connectionId, message) {
     const connection = connections.get(connectionId)
     if (connection === undefined) return
-    if (isOtherVersionRequest(message)) return refuse(connection, 'versionMismatch')
+    if (isOtherVersionRequest(message)) return refuseConnection(connection, 'versionMismatch')
     const request = connection.limiter.addEvent() ? parseRequest(message) : null
     if (request === null) return closeConnection(connection)
-    if (request.rigId !== rigId) return refuse(connection, 'closed')
+    if (request.rigId !== rigId) return refuseConnection(connection, 'closed')
     connection.lastSeenNs = clock.getHostTimeNs()
     if (request.t === 'join') handleJoin(connection, request)
     else handleRejoin(connection, request)
@@ -85,7 +85,7 @@ export function createAdmission ({ platform, rigId, roster, publishReadouts }) {
 
     declineDevice (deviceId) {
       const request = findRequest(deviceId)
-      if (request !== undefined) refuse(request, 'declined')
+      if (request !== undefined) refuseConnection(request, 'declined')
       publishReadouts()
     },
 
@@ -96,7 +96,7 @@ export function createAdmission ({ platform, rigId, roster, publishReadouts }) {
     },
 
     close () {
-      for (const connection of connections.values()) refuse(connection, 'closed')
+      for (const connection of connections.values()) refuseConnection(connection, 'closed')
     }
   }
 }

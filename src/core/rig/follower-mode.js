@@ -7,7 +7,7 @@ import { createLeaderLink } from './leader-link.js'
 import { rigChanged } from './rig-slice.js'
 
 export function createFollowerMode (services, { rig, joinCode }) {
-  const { platform, dispatch, getState, publishReadouts } = services
+  const { dispatch, getState, publishReadouts } = services
   let follower = null
 
   function handleStatus (connection, admission) {
@@ -27,7 +27,6 @@ export function createFollowerMode (services, { rig, joinCode }) {
 
   function handleEnd (reason) {
     if (follower === null) {
-      platform.device.setKeepAwake(false)
       dispatch(rigChanged({ connection: 'idle', joinError: reason }))
       return
     }
@@ -41,8 +40,6 @@ export function createFollowerMode (services, { rig, joinCode }) {
     publishReadouts()
   }
 
-  // A screen that locks while the phone waits for admission would end its request.
-  platform.device.setKeepAwake(true)
   dispatch(rigChanged({ id: rig.rigId, name: rig.rigName, connection: 'connecting', joinError: null }))
   const link = createLeaderLink({ ...services, rig, joinCode, onStatus: handleStatus, onEnd: handleEnd, onMessage: (...args) => follower.handleMessage(...args) })
 

@@ -2,15 +2,15 @@
 
 import { findConditions } from '#core/capture/device-conditions.js'
 import { createLocalCapture } from '#core/capture/local-capture.js'
-import { NO_SYNC } from '#core/capture/phone-views.js'
-import { closeGap, openGap } from '#core/capture/session-updates.js'
+import { NO_SYNC } from '#core/capture/phone-snapshots.js'
 import { createStillReadout } from '#core/capture/still-readout.js'
 import { createWarningList } from '#core/capture/warning-list.js'
 import { NS_PER_S } from '#core/common/units.js'
 
 import { createClockLog } from './clock-log.js'
 import { createFollowerClock } from './follower-clock.js'
-import { SILENCE_TIMEOUT_NS, STATUS_INTERVAL_NS } from './protocol.js'
+import { createGapRecorder } from './gap-recorder.js'
+import { STATUS_INTERVAL_NS } from './protocol.js'
 import { createReportOutbox } from './report-outbox.js'
 
 const MAX_SYNC_AGE_NS = 1.2 * NS_PER_S
@@ -23,6 +23,7 @@ export function createFollower ({ services, rig, send }) {
   const outbox = createReportOutbox(send)
   const warningList = createWarningList()
   const stillReadout = createStillReadout(clock)
+  const gapRecorder = createGapRecorder({ clock, deviceId, localCapture })
   const logClockSample = createClockLog({ fileSystem, deviceId })
   const followerClock = createFollowerClock({
     clock,
@@ -33,8 +34,6 @@ export function createFollower ({ services, rig, send }) {
   })
   let sync = { measurement: NO_SYNC, receivedAtNs: -Infinity }
   let statusSentAtNs = -Infinity
-  let lastSeenNs = clock.getHostTimeNs()
-  let isInGap = false
 
   function sendStatus (status = localCapture.getStatus()) {
     statusSentAtNs = clock.getHostTimeNs()
@@ -78,17 +77,6 @@ export function createFollower ({ services, rig, send }) {
 
   const getSync = () => clock.getHostTimeNs() - sync.receivedAtNs > MAX_SYNC_AGE_NS ? NO_SYNC : sync.measurement
 
-  // This phone's package notes the time without its leader, as the leader's does.
-  function updateGap () {
-    const isSilent = clock.getHostTimeNs() - lastSeenNs > SILENCE_TIMEOUT_NS
-    const take = getActiveTake()
-    if (isSilent === isInGap) return
-    isInGap = isSilent
-    if (take === null || !frameTiming.isReady()) return
-    const rigTimeNs = frameTiming.toRigTimeNs(lastSeenNs)
-    take.writer.update((session) => isSilent ? openGap(session, deviceId, rigTimeNs) : closeGap(session, deviceId, rigTimeNs))
-  }
-
   function createReadouts (status) {
     const readouts = localCapture.getReadouts(status)
     const capture = { ...readouts.capture, still: stillReadout.getReadout(), warnings: warningList.getWarnings(findConditions(status)) }
@@ -106,15 +94,14 @@ export function createFollower ({ services, rig, send }) {
     },
 
     handleMessage (message, receivedHostTimeNs) {
-      lastSeenNs = receivedHostTimeNs
       handlers[message.t](message, receivedHostTimeNs)
-      if (isInGap) updateGap()
+      gapRecorder.handleMessage(receivedHostTimeNs)
     },
 
     update () {
       const status = localCapture.getStatus()
       localCapture.update(status)
-      updateGap()
+      gapRecorder.update()
       if (clock.getHostTimeNs() - statusSentAtNs >= STATUS_INTERVAL_NS) sendStatus(status)
       return createReadouts(status)
     },

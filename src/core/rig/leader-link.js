@@ -34,7 +34,7 @@ export function createLeaderLink ({ platform, deviceMonitor, rig, joinCode, onSt
     isAdmitted = false
   }
 
-  function stopLookingForRig () {
+  function stopSearch () {
     stopBrowsing?.()
     stopBrowsing = null
   }
@@ -42,17 +42,17 @@ export function createLeaderLink ({ platform, deviceMonitor, rig, joinCode, onSt
   function close () {
     isClosed = true
     closeConnection()
-    stopLookingForRig()
+    stopSearch()
     subscriptions.forEach((unsubscribe) => unsubscribe())
   }
 
-  function end (reason) {
+  function endLink (reason) {
     close()
     onEnd(reason)
   }
 
   function handleFailure () {
-    if (token === null) return end('unreachable')
+    if (token === null) return endLink('unreachable')
     closeConnection()
     stopBrowsing ??= rigDiscovery.browse((rigs) => {
       const { host, port } = rigs.find(({ rigId }) => rigId === rig.rigId) ?? address
@@ -75,7 +75,7 @@ export function createLeaderLink ({ platform, deviceMonitor, rig, joinCode, onSt
   function handleAdmission (message) {
     token = message.token
     isAdmitted = true
-    stopLookingForRig()
+    stopSearch()
     onStatus('connected', message)
   }
 
@@ -86,7 +86,7 @@ export function createLeaderLink ({ platform, deviceMonitor, rig, joinCode, onSt
     const message = limiter.addEvent() ? parseLeaderMessage(event.message) : null
     if (message === null) return handleFailure()
     lastSeenNs = receivedHostTimeNs
-    if (message.t === 'refused') end(message.reason)
+    if (message.t === 'refused') endLink(message.reason)
     else if (message.t === 'admitted') handleAdmission(message)
     else if (isAdmitted && message.t !== 'waiting') onMessage(message, receivedHostTimeNs)
     else if (token === null) onStatus('waiting')

@@ -2,7 +2,7 @@
 
 import { getWorstSync } from '#core/clock/sync-quality.js'
 import { createCoordinator } from '#core/capture/coordinator.js'
-import { toMemberReadout } from '#core/capture/phone-views.js'
+import { toMemberReadout } from '#core/capture/phone-snapshots.js'
 import { createId } from '#core/common/ids.js'
 
 import { createAdmission } from './admission.js'

@@ -6,7 +6,7 @@ import { controlsSchema } from '#core/camera/camera-controls.js'
 import { reportSchema } from '#core/capture/report-schema.js'
 import { countSchema, idSchema, nameSchema, numberSchema, utcTimeSchema } from '#core/common/common-schemas.js'
 import { NS_PER_S } from '#core/common/units.js'
-import { appliedSettingsSchema, deviceSchema, frameGridSchema, syncBadgeSchema, syncMethodSchema } from '#core/sessions/session-schema.js'
+import { appliedSettingsSchema, deviceSchema, frameGridSchema, measurementSchema, syncBadgeSchema, syncMethodSchema } from '#core/sessions/session-schema.js'
 
 import { createRateLimiter } from './rate-limiter.js'
 
@@ -30,7 +30,6 @@ const createIntegerSchema = (maxMagnitude) => v.pipe(v.number(), v.integer(), v.
 const timeSchema = createIntegerSchema(1e15)
 const gridIndexSchema = createIntegerSchema(6e7)
 const gridSchema = v.object({ originNs: timeSchema, periodNs: v.pipe(frameGridSchema.entries.periodNs, v.maxValue(NS_PER_S / 23)) })
-const measurementSchema = v.nullable(numberSchema)
 const scheduleEntries = { atRigNs: timeSchema, gridIndex: gridIndexSchema }
 
 const sessionEntries = {
@@ -50,7 +49,7 @@ const rejectionSchema = v.object({
 
 const statusSchema = v.object({
   device: deviceSchema,
-  cameraStatus: v.picklist(['off', 'starting', 'running', 'interrupted', 'failed']),
+  cameraStatus: v.picklist(['starting', 'running', 'interrupted', 'failed']),
   // The revision of the `settings` message that the camera has finished applying, or null while it is busy.
   settledRevision: v.nullable(countSchema),
   applied: v.nullable(appliedSettingsSchema),

@@ -7,7 +7,7 @@ import { PROTOCOL_VERSION, joinCodeSchema } from './protocol.js'
 import { rigChanged } from './rig-slice.js'
 
 // Asks for everything that a rig needs. Resolves true if all of it is granted.
-export const requestRigPermissions = () => async (dispatch) => await dispatch(requestCapturePermissions()) && dispatch(checkLocalNetwork())
+const requestRigPermissions = () => async (dispatch) => await dispatch(requestCapturePermissions()) && dispatch(checkLocalNetwork())
 
 // Resolves true once the rig is advertised. Otherwise a permission is missing, or `rig.openErrorMessage` is set.
 export const openRig = (name) => async (dispatch, getState, { captureModes }) => {

@@ -1,13 +1,13 @@
 import { createSlice } from '@reduxjs/toolkit'
 
-import { NO_SYNC_DATA } from '#core/clock/sync-quality.js'
+import { NO_SYNC } from '#core/capture/phone-snapshots.js'
 import { captureModeEnded, createReadoutReducer, readoutsUpdated } from '#core/common/readouts.js'
 
 const initialState = {
   id: null,
   name: null,
   // { badge, clockOffsetUs, offsetBoundUs, jitterUs, limitingFigure, phaseErrorUs }: the rig's worst on a leader, its own on a follower.
-  sync: { ...NO_SYNC_DATA, phaseErrorUs: null },
+  sync: NO_SYNC,
 
   // On a leader.
   joinCode: null,

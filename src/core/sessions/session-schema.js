@@ -9,7 +9,7 @@ export const FORMAT_VERSION = 1
 // The states in which a take's files agree with each other.
 export const FINISHED_STATES = ['complete', 'recovered']
 
-const measurementSchema = v.nullable(numberSchema)
+export const measurementSchema = v.nullable(numberSchema)
 const shortTextSchema = v.pipe(v.string(), v.maxLength(200))
 
 export const stopReasonSchema = v.picklist([

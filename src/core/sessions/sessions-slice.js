@@ -116,4 +116,5 @@ const getOwnValue = (values, key) => Object.hasOwn(values, key) ? values[key] : 
 
 export const selectSessionEntry = (state, directoryName) => selectSessionEntries(state).find((entry) => entry.directoryName === directoryName) ?? null
 export const selectSessionDetail = (state, directoryName) => getOwnValue(state.sessions.details, directoryName)
+export const selectHasRunningOperation = (state) => Object.values(state.sessions.operations).some(({ status }) => status === 'running')
 export const selectSessionOperation = (state, directoryName) => getOwnValue(state.sessions.operations, directoryName)

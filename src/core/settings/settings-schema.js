@@ -6,7 +6,7 @@ import { FRAME_RATES, countSchema, idSchema, nameSchema } from '#core/common/com
 import { BYTES_PER_GB } from '#core/common/units.js'
 
 export const STORAGE_RESERVES_BYTES = [0, 1, 2, 5, 10, 20].map((sizeGb) => sizeGb * BYTES_PER_GB)
-export const TIME_UNITS = ['us', 'ms']
+const TIME_UNITS = ['us', 'ms']
 export const DEFAULT_SETTINGS = { defaultFps: 30, storageReserveBytes: 2 * BYTES_PER_GB, timeUnit: 'us', nextTakeNumber: 1 }
 
 const FIELD_SCHEMAS = {

@@ -1,5 +1,7 @@
 // The word for each state, with the role token that colours it.
 
+import { STOP_CAUSES } from '#core/capture/stop-messages.js'
+
 export const SYNC_BADGES = {
   good: { label: 'Good', color: 'success' },
   fair: { label: 'Fair', color: 'warning' },
@@ -25,18 +27,10 @@ export const GENLOCK_WORDS = {
 }
 
 export const STOP_REASON_TEXTS = {
+  ...Object.fromEntries(Object.entries(STOP_CAUSES).map(([stopReason, cause]) => [stopReason, `Stopped because ${cause}.`])),
   operator: 'Stopped by the operator.',
-  localStop: 'Stopped on the phone itself while the leader was out of reach.',
   rigClosed: 'Stopped because the rig was closed.',
   removed: 'Stopped because the phone was removed from the rig.',
-  thermal: 'Stopped because the phone was too hot.',
-  storage: 'Stopped because storage was almost full.',
-  writerError: 'Stopped because the video could not be written.',
-  background: 'Stopped because Phaseline left the screen.',
-  call: 'Stopped by a call.',
-  otherApp: 'Stopped because another app took the camera.',
-  systemPressure: 'Stopped because iOS shut the camera down under load.',
-  cameraError: 'Stopped by a camera error.',
   startFailed: 'The recording could not start.',
   crash: 'Phaseline quit during the take.'
 }

@@ -1,6 +1,6 @@
 import { leaveCaptureMode, startSolo, startTake, stopTake } from '#core/capture/capture-actions.js'
 import { delay } from '#core/common/waiting.js'
-import { recoverSession } from '#core/sessions/sessions-actions.js'
+import { recoverSession, verifySession } from '#core/sessions/sessions-actions.js'
 import { updateSettings } from '#core/settings/settings-actions.js'
 import {
   createSoloPhone, findDefects, findSyncEntry, getBannerMessages, getState, getTrackKinds, pressRecord,
@@ -88,13 +88,22 @@ describe('a Solo take', () => {
   })
 })
 
+test('the screen stays on during work on a package, and not after it', async () => {
+  await recordTake(world, phone)
+  await runAction(world, phone, leaveCaptureMode())
+  const verification = phone.store.dispatch(verifySession(readLastPackage(world, phone).directoryName))
+  expect(phone.getConditions().isKeptAwake).toBe(true)
+  await world.runUntilSettled(verification)
+  expect(phone.getConditions().isKeptAwake).toBe(false)
+})
+
 describe.each([
   ['call', () => phone.interruptCamera('call'), 'a call interrupted the camera'],
   ['background', () => phone.setAppState('background'), 'Phaseline went to the background'],
   ['cameraError', () => phone.interruptCamera('error'), 'the camera reported an error'],
-  ['thermal', () => phone.setThermal('critical'), 'it is too hot'],
-  ['storage', () => phone.setFreeBytes(90e6), 'its storage is nearly full'],
-  ['writerError', () => phone.failWriter(), 'it could not write to storage']
+  ['thermal', () => phone.setThermal('critical'), 'the phone was too hot'],
+  ['storage', () => phone.setFreeBytes(90e6), 'storage was nearly full'],
+  ['writerError', () => phone.failWriter(), 'the video could not be written']
 ])('a take that ends with the stop reason %s', (stopReason, injectFault, cause) => {
   beforeEach(async () => {
     await startRecording(world, phone, 2000)
@@ -130,7 +139,7 @@ describe('after a fault', () => {
     expect(phone.getPreviewState()).not.toBeNull()
   })
 
-  test('an interruption that the system never ends is cleared when the app becomes active', async () => {
+  test.each(['call', 'background'])('a %s interruption that the system never ends is cleared when the app becomes active', async (reason) => {
     let emitInterruption
     const onInterruption = (listener) => {
       emitInterruption = listener
@@ -138,7 +147,7 @@ describe('after a fault', () => {
     }
     phone = await createSoloPhone(world, { platformOverrides: ({ camera }) => ({ camera: { ...camera, onInterruption } }) })
     phone.setAppState('inactive')
-    emitInterruption({ isInterrupted: true, reason: 'call' })
+    emitInterruption({ isInterrupted: true, reason })
     phone.setAppState('active')
     await world.advanceTime(3000)
     expect(getState(phone).camera.status).toBe('running')

@@ -45,7 +45,7 @@ test('a take that a call ended says so', async () => {
   await world.waitUntil(() => phone.getState().capture.savedTake !== null)
   await phone.dispatch(leaveCaptureMode())
   await openSession(phone)
-  expect(await phone.findByRole('alert', /ended early\. Stopped by a call/)).toBeOnTheScreen()
+  expect(await phone.findByRole('alert', /ended early\. Stopped because a call interrupted the camera/)).toBeOnTheScreen()
 })
 
 test('a warning of the take is listed', async () => {

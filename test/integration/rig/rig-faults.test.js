@@ -128,7 +128,7 @@ describe("a follower's footage is complete after", () => {
   })
 })
 
-test('a follower that crashed joins again in its own place', async () => {
+test('a follower that crashed joins again and replaces its own entry', async () => {
   await left.relaunch()
   await world.advanceTime(4000)
   await admitPhone(world, leader, left)

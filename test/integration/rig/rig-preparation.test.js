@@ -1,8 +1,11 @@
 // What happens between the operator's last change and the start of a take.
 
-import { confirmTake } from '#core/capture/capture-actions.js'
+import { updateControls } from '#core/camera/camera-actions.js'
+import { confirmTake, leaveCaptureMode, startTake } from '#core/capture/capture-actions.js'
 import { delay } from '#core/common/waiting.js'
-import { createRig, getState, pressRecord, readLastPackage, recordTake, runAction, setControls, startRecording, stopRecording } from '#test/support/rig-helpers.js'
+import {
+  createRig, getState, pressRecord, readLastPackage, readPackages, recordTake, runAction, setControls, startRecording, stopRecording
+} from '#test/support/rig-helpers.js'
 import { createTestWorld } from '#test/support/test-world.js'
 
 let world
@@ -42,4 +45,13 @@ test("the frame grid follows a change of frame rate while the leader's camera is
   await stopRecording(world, leader)
   const frames = readLastPackage(world, left).readFrames()
   expect(frames.map(({ rigFrameIndex }) => rigFrameIndex)).toEqual(frames.map(({ index }) => index))
+})
+
+test('closing the rig while Record waits for the cameras starts no take', async () => {
+  const [leader, left] = await createRig(world)
+  leader.store.dispatch(updateControls({ fps: 24 }))
+  leader.store.dispatch(startTake())
+  await runAction(world, leader, leaveCaptureMode())
+  await world.advanceTime(5000)
+  expect([leader, left].flatMap((phone) => readPackages(world, phone))).toEqual([])
 })

@@ -2,9 +2,10 @@
 
 import { getMedian } from '#core/common/math.js'
 import { NS_PER_MS } from '#core/common/units.js'
-import { recoverSession } from '#core/sessions/sessions-actions.js'
+import { deleteSession, recoverSession, renameSession } from '#core/sessions/sessions-actions.js'
 import {
-  createRig, findDefects, findSyncEntry, getState, readLastPackage, readLastSession, readPackages, runAction, setControls, setWifi, startRecording, stopRecording
+  admitPhone, createRig, findDefects, findSyncEntry, getState, readLastPackage, readLastSession, readPackages, runAction,
+  setControls, setWifi, startRecording, stopRecording
 } from '#test/support/rig-helpers.js'
 import { createTestWorld } from '#test/support/test-world.js'
 
@@ -92,4 +93,45 @@ test("a late report leaves the leader's recovered package consistent", async () 
   expect(getState(left).capture.take.status).toBe('idle')
   expect(readLastSession(world, leader).tracks).toEqual(expect.arrayContaining(tracks))
   expect(await findDefects(leader, readLastPackage(world, leader))).toEqual([])
+})
+
+describe("a report that arrives after the leader's package was", () => {
+  let directoryName
+
+  beforeEach(async () => {
+    await startRecording(world, leader)
+    await setWifi(world, left, false)
+    await stopRecording(world, leader)
+    directoryName = readLastPackage(world, leader).directoryName
+  })
+
+  test('renamed keeps the new name', async () => {
+    await runAction(world, leader, renameSession(directoryName, 'Hero shot'))
+    await setWifi(world, left, true)
+    expect(readLastSession(world, leader)).toMatchObject({ name: 'Hero shot', devices: [{}, { stopReason: 'operator' }] })
+  })
+
+  test('deleted does not create it again', async () => {
+    await runAction(world, leader, deleteSession(directoryName))
+    await setWifi(world, left, true)
+    expect(world.fs.readdirSync(`${leader.documentsDirectory}/Sessions`)).toEqual([])
+  })
+})
+
+test('a follower finds a leader whose address has changed', async () => {
+  const newHost = 'new-address'
+  let hasAddressChanged = false
+  const platformOverrides = ({ rigTransport, rigDiscovery }) => ({
+    rigTransport: {
+      ...rigTransport,
+      connect: ({ host, port }) => hasAddressChanged && host !== newHost ? Promise.reject(new Error('unreachable')) : rigTransport.connect({ host: leader.address, port })
+    },
+    rigDiscovery: { ...rigDiscovery, browse: (listener) => rigDiscovery.browse((rigs) => listener(rigs.map((rig) => ({ ...rig, host: newHost })))) }
+  })
+  const right = await world.addPhone({ platformOverrides })
+  await admitPhone(world, leader, right)
+  hasAddressChanged = true
+  await setWifi(world, leader, false)
+  await setWifi(world, leader, true)
+  expect(getState(right).rig.connection).toBe('connected')
 })

@@ -14,13 +14,13 @@ function getPhaseStatus (errorUs, isSensorUnresponsive) {
 }
 
 // The leader is the reference, so it has no figures of its own.
-export function createLeaderView (status, revision) {
+export function createLeaderSnapshot (status, revision) {
   const phaseStatus = getPhaseStatus(status.gridErrorNs && toMicroseconds(status.gridErrorNs), false)
   return { status, isLeader: true, isLost: false, hasCurrentSettings: status.settledRevision === revision, sync: NO_SYNC, phaseStatus }
 }
 
 // Phase error is the distance from the leader's exposure starts, each measured against the grid.
-export function createMemberView (member, { leaderStatus, periodNs, revision }) {
+export function createMemberSnapshot (member, { leaderStatus, periodNs, revision }) {
   const status = member.getStatus()
   const gridErrorNs = member.getGridErrorNs()
   const isMeasured = gridErrorNs !== null && leaderStatus.gridErrorNs !== null

@@ -20,6 +20,8 @@ const CONTROL_CHANGES = [
 const MAX_INDEX_ERROR = 1.1
 const AMPLE_FREE_BYTES = 64e9
 
+const sleptPhones = new WeakSet()
+
 async function pressRecord ({ store }) {
   await store.dispatch(startTake())
   await store.dispatch(confirmTake())
@@ -28,6 +30,13 @@ async function pressRecord ({ store }) {
 function joinAgain ({ world, leader, follower }) {
   const rig = findAdvertisedRig(world, leader)
   if (rig && getState(follower).capture.mode === null) follower.store.dispatch(joinRig({ rig, joinCode: getState(leader).rig.joinCode }))
+}
+
+// The simulator reorders a phone's events when two of its sleeps overlap.
+function sleepOnce ({ phone, pick }) {
+  const durationMs = pick([500, 6000])
+  if (!sleptPhones.has(phone)) phone.sleep(durationMs)
+  sleptPhones.add(phone)
 }
 
 // Each is [weight, step]. A step does not wait for what it starts, so steps overlap.
@@ -45,7 +54,7 @@ const STEPS = [
   [2, ({ phone, pick }) => phone.interruptCamera(pick(['call', 'error']))],
   [3, ({ phone }) => phone.resumeCamera()],
   [2, ({ phone, pick }) => phone.setGenlockSignal(pick([null, { fps: 30 }, { fps: 25 }]))],
-  [1, ({ phone, pick }) => phone.sleep(pick([500, 6000]))],
+  [1, sleepOnce],
   [3, ({ phone, pick }) => phone.setAppState(pick(['background', 'active', 'active']))],
   [3, ({ phone, pick }) => phone.setThermal(pick(['nominal', 'nominal', 'serious', 'critical']))],
   [2, ({ phone, pick }) => phone.setFreeBytes(pick([AMPLE_FREE_BYTES, 1e9, 5e7]))],

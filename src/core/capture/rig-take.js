@@ -19,7 +19,9 @@ export function createRigTake ({ platform, localCapture, members, command }) {
   let stopCommand = null
   let hasLocalEnded = false
 
-  const isActive = () => !(hasLocalEnded && (stopCommand !== null || unreportedMembers.size === 0))
+  // The followers record until the stop frame, and the grid must not change before it.
+  const hasStopPassed = () => stopCommand !== null && frameTiming.getRigTimeNs() > getGridTimeNs(frameTiming.getGrid(), stopCommand.gridIndex)
+  const isActive = () => !(hasLocalEnded && (unreportedMembers.size === 0 || hasStopPassed()))
 
   function handleMemberLost (member) {
     if (!isActive() || !unreportedMembers.has(member)) return

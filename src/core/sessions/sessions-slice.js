@@ -55,7 +55,8 @@ const sessionsSlice = createSlice({
       for (const directoryName of Object.keys(state.operations)) {
         if (!Object.hasOwn(state.entries, directoryName)) delete state.operations[directoryName]
       }
-      state.entries = Object.fromEntries(entries.map((entry) => [entry.directoryName, entry]))
+      // Immer walks every entry of a new value unless that value is frozen.
+      state.entries = Object.freeze(Object.fromEntries(entries.map((entry) => [entry.directoryName, entry])))
     },
     listFailed (state, { payload: errorMessage }) {
       state.status = 'failed'

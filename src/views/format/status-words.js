@@ -9,6 +9,8 @@ export const SYNC_BADGES = {
   noData: { label: 'No data', color: 'textSecondary' }
 }
 
+export const SYNC_METHOD_LABELS = { software: 'Software', genlock: 'Genlock', none: 'Not aligned' }
+
 export const THERMAL_WORDS = {
   nominal: { label: 'Normal', color: 'textSecondary' },
   fair: { label: 'Warm', color: 'textSecondary' },

@@ -1,7 +1,7 @@
 // What happens between the operator's last change and the start of a take.
 
 import { updateControls } from '#core/camera/camera-actions.js'
-import { confirmTake, leaveCaptureMode, startTake } from '#core/capture/capture-actions.js'
+import { confirmTake, leaveCaptureMode, startTake, stopTake } from '#core/capture/capture-actions.js'
 import { delay } from '#core/common/waiting.js'
 import {
   createRig, getState, pressRecord, readLastPackage, readPackages, recordTake, runAction, setControls, startRecording, stopRecording
@@ -54,4 +54,14 @@ test('closing the rig while Record waits for the cameras starts no take', async 
   await runAction(world, leader, leaveCaptureMode())
   await world.advanceTime(5000)
   expect([leader, left].flatMap((phone) => readPackages(world, phone))).toEqual([])
+})
+
+test('the format stays fixed until the stop frame on a leader whose own recording has ended', async () => {
+  const [leader] = await createRig(world)
+  await startRecording(world, leader)
+  leader.failWriter()
+  await world.advanceTime(2000)
+  leader.store.dispatch(stopTake())
+  leader.store.dispatch(updateControls({ fps: 60 }))
+  expect(getState(leader)).toMatchObject({ camera: { controls: { fps: 30 } }, capture: { take: { status: 'stopping' } } })
 })

@@ -18,6 +18,7 @@ export const LIGHT_THEME = {
   accent: PALETTE.vermilion,
   onAccent: PALETTE.white,
   success: PALETTE.green,
+  successTint: withOpacity(PALETTE.green, 0.16),
   warning: PALETTE.amber,
   error: PALETTE.red
 }
@@ -36,6 +37,7 @@ export const DARK_THEME = {
   accent: PALETTE.vermilionBright,
   onAccent: PALETTE.ink950,
   success: PALETTE.greenBright,
+  successTint: withOpacity(PALETTE.greenBright, 0.16),
   warning: PALETTE.amberBright,
   error: PALETTE.redBright
 }

@@ -15,7 +15,8 @@ export const TYPOGRAPHY = {
   detailBold: { fontFamily: BOLD_FONT, fontSize: 13, lineHeight: 18 },
   button: { fontFamily: BOLD_FONT, fontSize: 13, lineHeight: 18, letterSpacing: 0.5, textTransform: 'uppercase' },
   caption: { fontFamily: REGULAR_FONT, fontSize: 11, lineHeight: 16 },
-  label: { fontFamily: REGULAR_FONT, fontSize: 11, lineHeight: 16, letterSpacing: 0.5, textTransform: 'uppercase' }
+  label: { fontFamily: REGULAR_FONT, fontSize: 11, lineHeight: 16, letterSpacing: 0.5, textTransform: 'uppercase' },
+  mark: { fontFamily: BOLD_FONT, fontSize: 9, lineHeight: 11 }
 }
 
 // Limits of Dynamic Type. Chrome is whatever cannot scroll: the tab bar, headers and viewfinder readouts.

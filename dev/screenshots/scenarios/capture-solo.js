@@ -1,4 +1,5 @@
 import { updateControls } from '#core/camera/camera-actions.js'
+import { readoutsUpdated } from '#core/common/readouts.js'
 import { BYTES_PER_GB } from '#core/common/units.js'
 import { PHONE_MODELS } from '#dev/simulator/phone-models.js'
 
@@ -65,6 +66,30 @@ export async function interruption (api) {
   phone.interruptCamera('call')
   await advanceTime(1500)
   await capture('camera-interrupted', { landscape: true })
+}
+
+// A phone can offer log in 16:9 only. The simulated image stays 4:3, and is letterboxed inside the frame.
+export async function widescreenFormat (api) {
+  const phone = await openSolo(api)
+  await phone.dispatch(updateControls({ parityLocked: true, matteOn: true, logProfile: true }))
+  await api.advanceTime(2000)
+  await startRecording(api, phone, 1000)
+  const applied = { ...phone.getState().camera.applied, width: 1920, height: 1080, iso: 6400, shutterS: 1 / 8000, wbK: 10000, tint: -150 }
+  phone.store.dispatch(readoutsUpdated({ camera: { applied } }))
+  await api.capture('widescreen-recording', { landscape: true })
+}
+
+export async function genlock (api) {
+  const phone = await openSolo(api)
+  phone.setGenlockSignal({ fps: 30 })
+  await api.waitUntil(() => phone.getState().device.genlockStatus === 'locked')
+  await api.capture('genlock-locked')
+  await startRecording(api, phone, 1000)
+  phone.setGenlockSignal({ fps: null })
+  await api.advanceTime(1000)
+  await api.capture('genlock-lost', { landscape: true })
+  await api.tap('Format')
+  await api.capture('controls-during-take')
 }
 
 export async function cameraStarting (api) {

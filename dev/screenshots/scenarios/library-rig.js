@@ -11,6 +11,8 @@ export async function fourPhones (api) {
   await tap('Sessions')
   await tap('Take 1,')
   await capture('rig-detail')
+  await tap('Phase')
+  await capture('rig-phase', { scrollTo: 'Right,' })
   await tap('Left,')
   await capture('device-sheet')
   await capture('device-sheet-end', { scrollTo: 'Options' })

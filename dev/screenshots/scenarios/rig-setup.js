@@ -14,6 +14,7 @@ export async function lead (api) {
   const { addPhone, tap, type, advanceTime, capture } = api
   const leader = await addPhone({ displayName: 'Front' })
   await tap('Lead a rig')
+  await capture('new-rig')
   await tap('Open rig')
   await capture('new-rig-name-error')
   await type('Rig name', 'Studio A')
@@ -68,6 +69,7 @@ export async function join (api) {
 
   const { joinCode } = leader.getState().rig
   await tap('Studio A')
+  await capture('join-code')
   await type('Join code', joinCode === '0000' ? '1111' : '0000')
   await tap('Join')
   await capture('join-wrong-code')
@@ -77,4 +79,8 @@ export async function join (api) {
   await leader.dispatch(declineDevice(follower.getState().settings.deviceId))
   await advanceTime(500)
   await capture('join-declined')
+  for (const joinError of ['full', 'rateLimited', 'versionMismatch', 'unreachable']) {
+    await follower.dispatch(rigChanged({ joinError }))
+    await capture(`join-${joinError.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`)}`)
+  }
 }

@@ -43,6 +43,19 @@ export async function leaderTake (api) {
   await capture('leader-roster', { landscape: true })
 }
 
+export async function leaderAlone (api) {
+  const leader = await api.addPhone({ displayName: 'Front' })
+  await formRig(api, leader, { followerCount: 0 })
+  await api.tap('Open viewfinder')
+  await api.capture('leader-alone', { landscape: true })
+  await api.tap('Leader')
+  await api.capture('leader-own-details')
+  await api.tap('Done')
+  await startRecording(api, leader, 1000)
+  await api.tap('Back to rig')
+  await api.capture('leader-exit-question')
+}
+
 // The widest figures, and transient states that the simulator passes too quickly to capture.
 export async function poorSync (api) {
   const { tap, capture } = api
@@ -94,6 +107,9 @@ export async function followerTake (api) {
   await tap('Sync')
   await capture('follower-sync')
   await tap('Done')
+  await tap('Leave rig')
+  await capture('follower-exit-question')
+  await tap('Stay')
 
   await startRecording(api, leader, 2000)
   await leader.dispatch(captureStill())

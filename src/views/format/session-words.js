@@ -19,5 +19,4 @@ export const OPERATION_WORDS = {
   recover: { running: 'Recovering', failed: 'Recovery failed' }
 }
 
-export const SYNC_METHOD_LABELS = { software: 'Software', genlock: 'Genlock', none: 'Not aligned' }
 export const ROLE_LABELS = { solo: 'Solo', leader: 'Leader', follower: 'Follower' }

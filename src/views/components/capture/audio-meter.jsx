@@ -1,34 +1,43 @@
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { SPACING } from '#styles/spacing.js'
 import { useTheme } from '#styles/theme-context.js'
-import { ReadoutText } from '#views/components/capture/readout-text.jsx'
+import { Icon } from '#views/components/common/icon.jsx'
 
 // A segment is lit from its peak level in dBFS.
-const SEGMENT_LEVELS_DB = [-60, -54, -48, -42, -36, -30, -24, -18, -12, -9, -6, -3, -1]
-const LOUD_LEVEL_DB = -9
+const SEGMENT_LEVELS_DB = [-60, -54, -48, -42, -36, -30, -24, -18, -12, -6, -3, -1]
+const LOUD_LEVEL_DB = -6
 const NEAR_CLIPPING_LEVEL_DB = -3
 
-function getSegmentColor (segmentLevelDb, levelDb) {
-  if (levelDb === null || levelDb < segmentLevelDb) return 'border'
-  if (segmentLevelDb >= NEAR_CLIPPING_LEVEL_DB) return 'error'
-  return segmentLevelDb >= LOUD_LEVEL_DB ? 'warning' : 'success'
+// The level of the highest lit segment, or -Infinity. It changes less often than the measured level.
+const selectLitLevelDb = ({ capture: { audioLevelDb } }) => Math.max(...SEGMENT_LEVELS_DB.filter((levelDb) => audioLevelDb !== null && levelDb <= audioLevelDb))
+
+function getLitColor (levelDb) {
+  if (levelDb >= NEAR_CLIPPING_LEVEL_DB) return 'error'
+  return levelDb >= LOUD_LEVEL_DB ? 'warning' : 'success'
 }
 
-export function AudioMeter () {
+const Segment = memo(function Segment ({ color }) {
   const theme = useTheme()
-  const levelDb = useSelector(({ capture }) => capture.audioLevelDb === null ? null : Math.round(capture.audioLevelDb))
+  return <View style={[styles.segment, { backgroundColor: theme[color] }]} />
+})
+
+export function AudioMeter () {
+  const litLevelDb = useSelector(selectLitLevelDb)
   return (
-    <View accessible accessibilityLabel='Microphone level' aria-valuetext={levelDb === null ? 'No signal' : `${levelDb} decibels`} style={styles.meter}>
-      <ReadoutText variant='caption' color='textSecondary' style={styles.label}>Mic</ReadoutText>
-      {SEGMENT_LEVELS_DB.map((segmentLevelDb) => <View key={segmentLevelDb} style={[styles.segment, { backgroundColor: theme[getSegmentColor(segmentLevelDb, levelDb)] }]} />)}
+    <View accessible accessibilityLabel='Microphone level' aria-valuetext={litLevelDb === -Infinity ? 'No signal' : `Above ${litLevelDb} decibels`} style={styles.meter}>
+      <Icon name='microphone' size={12} color='textSecondary' />
+      <View style={styles.segments}>
+        {SEGMENT_LEVELS_DB.map((levelDb) => <Segment key={levelDb} color={levelDb <= litLevelDb ? getLitColor(levelDb) : 'border'} />)}
+      </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  meter: { flexDirection: 'row', alignItems: 'center', gap: 1 },
-  label: { marginRight: SPACING.xs },
+  meter: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  segments: { flexDirection: 'row', gap: 1 },
   segment: { width: 3, height: 10 }
 })

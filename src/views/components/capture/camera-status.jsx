@@ -3,8 +3,6 @@ import { useSelector } from 'react-redux'
 
 import { SPACING } from '#styles/spacing.js'
 import { useTheme } from '#styles/theme-context.js'
-import { MAX_FONT_SCALE } from '#styles/typography.js'
-import { StageMessage } from '#views/components/capture/stage-message.jsx'
 import { Spinner } from '#views/components/common/spinner.jsx'
 import { Text } from '#views/components/common/text.jsx'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
@@ -27,15 +25,10 @@ export function CameraStatus () {
   return (
     <View style={[StyleSheet.absoluteFill, styles.status, { backgroundColor: theme.surfaceOverlay }]}>
       {words.title && <Text variant='title' accessibilityRole='header' style={styles.text}>{words.title}</Text>}
-      {statusMessage !== null && <Text variant='detail' color='textSecondary' maxFontSizeMultiplier={MAX_FONT_SCALE.chrome} style={styles.text}>{statusMessage}</Text>}
+      {statusMessage !== null && <Text variant='detail' color='textSecondary' style={styles.text}>{statusMessage}</Text>}
       {words.progressLabel && <Spinner label={words.progressLabel} />}
     </View>
   )
-}
-
-export function MeteringMessage () {
-  const isMetering = useSelector((state) => state.camera.isMetering)
-  return isMetering && <StageMessage icon='refresh' text='Metering' />
 }
 
 const styles = StyleSheet.create({

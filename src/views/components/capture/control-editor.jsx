@@ -4,18 +4,18 @@ import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { meterAgain, updateControls } from '#core/camera/camera-actions.js'
-import { CONTROL_STOPS, PARITY_CONTROL_NAMES, getControlLockReason, getNearestStop } from '#core/camera/camera-controls.js'
+import { CONTROL_STOPS, PARITY_CONTROL_NAMES, getNearestStop } from '#core/camera/camera-controls.js'
 import { CONTROL_LABELS, formatControlValue } from '#core/camera/control-format.js'
 import { MIN_TARGET_SIZE, SPACING } from '#styles/spacing.js'
-import { selectControlledPhones, selectIsTakeActive } from '#views/components/capture/capture-selectors.js'
+import { selectControlLockReason, selectControlledPhones, selectIsTakeActive } from '#views/components/capture/capture-selectors.js'
 import { describeAppliedDifference } from '#views/components/capture/control-descriptions.js'
 import { ControlRuler } from '#views/components/capture/control-ruler.jsx'
-import { getAppliedValue } from '#views/components/capture/control-values.js'
 import { READOUT_FONT_SCALE, ReadoutText } from '#views/components/capture/readout-text.jsx'
 import { Icon } from '#views/components/common/icon.jsx'
 import { SegmentedControl } from '#views/components/common/segmented-control.jsx'
 import { TextButton } from '#views/components/common/text-button.jsx'
 import { Text } from '#views/components/common/text.jsx'
+import { getAppliedValue } from '#views/format/camera-format.js'
 
 const MODE_OPTIONS = [{ value: 'auto', label: 'Auto' }, { value: 'manual', label: 'Manual' }]
 
@@ -66,7 +66,7 @@ export function ControlEditor ({ name, isDragging, onDraggingChange }) {
   const dispatch = useDispatch()
   const requestedValue = useSelector((state) => state.camera.controls[name])
   const appliedValue = useSelector((state) => getAppliedValue(state.camera.applied, name))
-  const lockReason = useSelector((state) => getControlLockReason(name, { controls: state.camera.controls, isTakeActive: selectIsTakeActive(state) }))
+  const lockReason = useSelector((state) => selectControlLockReason(state, name))
   const isAuto = requestedValue === null
   const isLocked = lockReason !== null
   const value = requestedValue ?? appliedValue

@@ -9,12 +9,12 @@ import { BORDER_WIDTH, SPACING } from '#styles/spacing.js'
 import { useTheme } from '#styles/theme-context.js'
 import { MAX_FONT_SCALE } from '#styles/typography.js'
 import { ControlEditor } from '#views/components/capture/control-editor.jsx'
-import { RULER_CONTROL_NAMES } from '#views/components/capture/control-values.js'
 import { FormatControls } from '#views/components/capture/format-controls.jsx'
 import { ReadoutText } from '#views/components/capture/readout-text.jsx'
 import { ValueBar } from '#views/components/capture/value-bar.jsx'
 import { TextButton } from '#views/components/common/text-button.jsx'
 import { MaxFontScaleContext } from '#views/components/common/text.jsx'
+import { RULER_CONTROL_NAMES } from '#views/format/camera-format.js'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 
 // `controlName` is one of RULER_CONTROL_NAMES, or `fps` for the format controls alone.

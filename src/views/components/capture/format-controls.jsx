@@ -4,26 +4,21 @@ import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { updateControls } from '#core/camera/camera-actions.js'
-import { getControlLockReason } from '#core/camera/camera-controls.js'
-import { CONTROL_LABELS, formatControlValue } from '#core/camera/control-format.js'
-import { FRAME_RATES } from '#core/common/common-schemas.js'
+import { CONTROL_LABELS } from '#core/camera/control-format.js'
 import { SPACING } from '#styles/spacing.js'
-import { selectControlledPhones, selectIsTakeActive } from '#views/components/capture/capture-selectors.js'
+import { selectControlLockReason, selectControlledPhones } from '#views/components/capture/capture-selectors.js'
 import { countSupportingPhones, describeAppliedDifference, describeOption } from '#views/components/capture/control-descriptions.js'
 import { DividedList, Divider } from '#views/components/common/divided-list.jsx'
 import { SegmentedControl } from '#views/components/common/segmented-control.jsx'
 import { Text } from '#views/components/common/text.jsx'
 import { ToggleRow } from '#views/components/common/toggle-row.jsx'
-
-const FRAME_RATE_OPTIONS = FRAME_RATES.map((fps) => ({ value: fps, label: String(fps), accessibilityLabel: formatControlValue('fps', fps) }))
-
-const useLockReason = (name) => useSelector((state) => getControlLockReason(name, { controls: state.camera.controls, isTakeActive: selectIsTakeActive(state) }))
+import { FRAME_RATE_OPTIONS } from '#views/format/camera-format.js'
 
 function FrameRateRow () {
   const dispatch = useDispatch()
   const fps = useSelector((state) => state.camera.controls.fps)
   const difference = useSelector((state) => describeAppliedDifference('fps', state.camera.controls, selectControlledPhones(state)))
-  const lockReason = useLockReason('fps')
+  const lockReason = useSelector((state) => selectControlLockReason(state, 'fps'))
   return (
     <View style={styles.row}>
       <View style={styles.label}>
@@ -39,7 +34,7 @@ function FrameRateRow () {
 function ControlToggle ({ name, label, description, isAvailable = true }) {
   const dispatch = useDispatch()
   const isOn = useSelector((state) => state.camera.controls[name])
-  const lockReason = useLockReason(name)
+  const lockReason = useSelector((state) => selectControlLockReason(state, name))
   return (
     <ToggleRow
       label={label}

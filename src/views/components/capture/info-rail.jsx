@@ -1,38 +1,54 @@
-// In landscape, the readouts stand beside the preview. The timer and the sync panel are pinned; the rest scrolls.
+// In landscape, the readouts stand beside the preview, in four groups that share the spare height equally.
 
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
-import { SPACING } from '#styles/spacing.js'
-import { FormatLine } from '#views/components/capture/format-line.jsx'
+import { BORDER_WIDTH, MIN_TARGET_SIZE, SPACING } from '#styles/spacing.js'
+import { useTheme } from '#styles/theme-context.js'
+import { AudioMeter } from '#views/components/capture/audio-meter.jsx'
+import { DeviceReadout } from '#views/components/capture/device-readout.jsx'
+import { FormatReadout } from '#views/components/capture/format-readout.jsx'
 import { SyncPanel } from '#views/components/capture/sync-panel.jsx'
+import { TakeTimer } from '#views/components/capture/take-timer.jsx'
+import { TakeTitle } from '#views/components/capture/take-title.jsx'
 import { ValueBar } from '#views/components/capture/value-bar.jsx'
-import { DeviceReadout, TakeTimer, TakeTitle } from '#views/components/capture/viewfinder-header.jsx'
 
-const RAIL_WIDTH = 212
+const RAIL_WIDTH = 216
 
 // `children` go under the timer.
 export function InfoRail ({ onExit, onSelectControl, onOpenSync, children }) {
+  const theme = useTheme()
+  const dividedGroupStyle = [styles.group, { borderTopWidth: BORDER_WIDTH, borderColor: theme.border }]
   return (
     <View style={styles.rail}>
-      <TakeTitle onExit={onExit} style={styles.title} />
-      <View style={styles.timer}>
-        <TakeTimer />
+      <View style={styles.group}>
+        <TakeTitle onExit={onExit} style={styles.title} />
+        <View style={styles.take}>
+          <TakeTimer isLarge />
+          {children}
+        </View>
       </View>
-      {children}
-      <SyncPanel isVertical onPress={onOpenSync} />
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <View style={dividedGroupStyle}>
+        <SyncPanel isVertical onPress={onOpenSync} />
+      </View>
+      <View style={dividedGroupStyle}>
         <ValueBar hasTwoRows onSelect={onSelectControl} />
-        <FormatLine isVertical onSelect={onSelectControl} />
-        <DeviceReadout style={styles.device} />
-      </ScrollView>
+      </View>
+      <View style={dividedGroupStyle}>
+        <FormatReadout onSelect={onSelectControl} style={styles.format} />
+        <View style={styles.device}>
+          <DeviceReadout />
+          <AudioMeter />
+        </View>
+      </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  rail: { width: RAIL_WIDTH },
+  rail: { width: RAIL_WIDTH, paddingRight: SPACING.xs },
+  group: { flexGrow: 1, justifyContent: 'center' },
   title: { paddingRight: SPACING.md },
-  timer: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xs },
-  content: { flexGrow: 1, justifyContent: 'space-between', paddingBottom: SPACING.xs },
-  device: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', paddingHorizontal: SPACING.md }
+  take: { paddingLeft: SPACING.md, paddingBottom: SPACING.xs },
+  format: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.md },
+  device: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingHorizontal: SPACING.md }
 })

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native'
 
 import { BORDER_WIDTH, SPACING } from '#styles/spacing.js'
 import { useTheme } from '#styles/theme-context.js'
-import { MAX_FONT_SCALE } from '#styles/typography.js'
 import { Icon } from '#views/components/common/icon.jsx'
 import { Text } from '#views/components/common/text.jsx'
 import { Touchable } from '#views/components/common/touchable.jsx'
@@ -18,7 +17,7 @@ export function StageMessage ({ icon, iconColor = 'textSecondary', text, onPress
   return (
     <Container accessible accessibilityLabel={spokenText} onPress={onPress} style={[styles.message, { backgroundColor: theme.surfaceOverlay, borderColor: onPress ? theme.borderStrong : theme.border }, style]}>
       {icon && <Icon name={icon} size={14} color={iconColor} />}
-      <Text variant='detail' maxFontSizeMultiplier={MAX_FONT_SCALE.chrome} style={styles.text}>{text}</Text>
+      <Text variant='detail' style={styles.text}>{text}</Text>
       {onPress && <Icon name='chevronRight' size={12} />}
     </Container>
   )

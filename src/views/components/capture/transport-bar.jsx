@@ -63,9 +63,9 @@ export function TransportBar ({ isVertical, onOpenControls }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { alignItems: 'center', justifyContent: 'space-between' },
-  horizontal: { flexDirection: 'row', paddingHorizontal: SPACING.xl },
-  vertical: { flexDirection: 'column-reverse', paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xl },
+  bar: { alignItems: 'center', justifyContent: 'space-between', pointerEvents: 'box-none' },
+  horizontal: { flexDirection: 'row', paddingHorizontal: SPACING.xl, paddingTop: SPACING.xs },
+  vertical: { flexDirection: 'column-reverse', paddingHorizontal: SPACING.md, paddingVertical: SPACING.xl },
   sideButton: { width: SIDE_BUTTON_SIZE, height: SIDE_BUTTON_SIZE, alignItems: 'center', justifyContent: 'center', borderWidth: BORDER_WIDTH },
   recordButton: { width: RECORD_BUTTON_SIZE, height: RECORD_BUTTON_SIZE, alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: RECORD_BUTTON_SIZE / 2, borderWidth: 2 },
   recordDisc: { width: RECORD_DISC_SIZE, height: RECORD_DISC_SIZE, borderRadius: RECORD_DISC_SIZE / 2 },

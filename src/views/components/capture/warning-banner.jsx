@@ -11,50 +11,55 @@ import { ReadoutText } from '#views/components/capture/readout-text.jsx'
 import { sortByUrgency } from '#views/components/capture/warning-order.js'
 import { BottomSheet } from '#views/components/common/bottom-sheet.jsx'
 import { Button } from '#views/components/common/button.jsx'
-import { Notice } from '#views/components/common/notice.jsx'
+import { DividedList } from '#views/components/common/divided-list.jsx'
+import { IconButton } from '#views/components/common/icon-button.jsx'
+import { Icon } from '#views/components/common/icon.jsx'
+import { Text } from '#views/components/common/text.jsx'
 import { Touchable } from '#views/components/common/touchable.jsx'
 import { formatCount } from '#views/format/number-format.js'
 
 const ERROR_KINDS = ['lostDevice', 'takeFailed']
 
-function Warning ({ warning, style }) {
+const getWarningColor = ({ kind }) => ERROR_KINDS.includes(kind) ? 'error' : 'warning'
+
+function WarningRow ({ warning, style }) {
   const dispatch = useDispatch()
   return (
-    <Notice
-      tone={ERROR_KINDS.includes(warning.kind) ? 'error' : 'warning'}
-      message={warning.message}
-      onDismiss={() => dispatch(warningDismissed(warning.key))}
-      style={style}
-    />
+    <View style={[styles.row, style]}>
+      <Icon name='warning' size={16} color={getWarningColor(warning)} />
+      <Text variant='detail' accessibilityRole='alert' style={styles.message}>{warning.message}</Text>
+      <IconButton icon='close' iconSize={14} label='Dismiss' onPress={() => dispatch(warningDismissed(warning.key))} />
+    </View>
+  )
+}
+
+function WarningSheet ({ warnings, onClose }) {
+  const dispatch = useDispatch()
+  const dismissAll = () => warnings.forEach(({ key }) => dispatch(warningDismissed(key)))
+  return (
+    <BottomSheet title={formatCount(warnings.length, 'warning')} onClose={onClose}>
+      <Button label='Dismiss all' onPress={dismissAll} />
+      <DividedList>
+        {warnings.map((warning) => <WarningRow key={warning.key} warning={warning} style={styles.sheetRow} />)}
+      </DividedList>
+    </BottomSheet>
   )
 }
 
 function Warnings ({ warnings }) {
-  const dispatch = useDispatch()
   const theme = useTheme()
-  const [isListOpen, setIsListOpen] = useState(false)
-  const dismissAll = () => warnings.forEach(({ key }) => dispatch(warningDismissed(key)))
-
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
+  const borderColor = theme[getWarningColor(warnings[0])]
+  const hiddenCount = warnings.length - 1
   return (
-    <View style={styles.banner}>
-      <Warning warning={warnings[0]} style={[styles.warning, { backgroundColor: theme.surfaceOverlay }]} />
-      {warnings.length > 1 && (
-        <Touchable
-          accessibilityLabel={formatCount(warnings.length - 1, 'more warning')}
-          onPress={() => setIsListOpen(true)}
-          style={[styles.moreButton, { backgroundColor: theme.surfaceOverlay, borderColor: theme.borderStrong }]}
-        >
-          <ReadoutText variant='detailBold'>+{warnings.length - 1}</ReadoutText>
+    <View style={[styles.banner, { borderColor, backgroundColor: theme.surface }]}>
+      <WarningRow warning={warnings[0]} style={styles.bannerRow} />
+      {hiddenCount > 0 && (
+        <Touchable accessibilityLabel={formatCount(hiddenCount, 'more warning')} onPress={() => setIsSheetOpen(true)} style={[styles.moreButton, { borderColor }]}>
+          <ReadoutText variant='detailBold'>+{hiddenCount}</ReadoutText>
         </Touchable>
       )}
-      {isListOpen && (
-        <BottomSheet title={formatCount(warnings.length, 'warning')} onClose={() => setIsListOpen(false)}>
-          <View style={styles.list}>
-            {warnings.map((warning) => <Warning key={warning.key} warning={warning} />)}
-            <Button label='Dismiss all' onPress={dismissAll} />
-          </View>
-        </BottomSheet>
-      )}
+      {isSheetOpen && <WarningSheet warnings={warnings} onClose={() => setIsSheetOpen(false)} />}
     </View>
   )
 }
@@ -65,8 +70,11 @@ export function WarningBanner () {
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', gap: SPACING.xs },
-  warning: { flex: 1 },
-  moreButton: { alignItems: 'center', justifyContent: 'center', borderWidth: BORDER_WIDTH },
-  list: { gap: SPACING.sm }
+  banner: { flexDirection: 'row', borderWidth: BORDER_WIDTH },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  bannerRow: { flex: 1, paddingLeft: SPACING.sm },
+  sheetRow: { paddingVertical: 6, marginRight: -SPACING.md },
+  // The dismiss button's target is wider than its icon, so the text may run under its edge.
+  message: { flex: 1, paddingVertical: 6, marginLeft: SPACING.sm, marginRight: -SPACING.sm },
+  moreButton: { alignItems: 'center', justifyContent: 'center', borderLeftWidth: BORDER_WIDTH }
 })

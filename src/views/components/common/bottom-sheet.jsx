@@ -29,8 +29,9 @@ export function BottomSheet ({ title, closeLabel = 'Done', onClose, children }) 
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  panel: { width: '100%', maxWidth: 560, maxHeight: '100%', borderTopWidth: BORDER_WIDTH },
+  // The side borders show only where the panel is narrower than the screen.
+  area: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', marginHorizontal: -BORDER_WIDTH, pointerEvents: 'box-none' },
+  panel: { width: '100%', maxWidth: 560, maxHeight: '100%', borderWidth: BORDER_WIDTH, borderBottomWidth: 0 },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.base, paddingHorizontal: SPACING.base, paddingVertical: SPACING.xxs, borderBottomWidth: BORDER_WIDTH },
   title: { flex: 1 },
   content: { paddingHorizontal: SPACING.base, paddingTop: SPACING.md }

@@ -32,9 +32,9 @@ export function Dialog ({ title, message, actions, onClose, children }) {
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.base },
+  area: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.lg, paddingVertical: SPACING.base },
   panel: { width: '100%', maxWidth: 420, maxHeight: '100%', borderWidth: BORDER_WIDTH },
   content: { gap: SPACING.md, padding: SPACING.base },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, padding: SPACING.base, paddingTop: SPACING.xs },
-  action: { flexGrow: 1, flexShrink: 1 }
+  action: { flexGrow: 1, flexShrink: 1, minWidth: '46%', paddingHorizontal: SPACING.sm }
 })

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import Svg, { Path } from 'react-native-svg'
 
 import { useTheme } from '#styles/theme-context.js'
@@ -19,6 +20,7 @@ const OUTLINE_PATHS = {
   info: 'M3 3h18v18H3zM12 11v6M12 7.5V8',
   lock: 'M5 11h14v10H5zM8 11V7a4 4 0 0 1 8 0v4',
   phone: 'M7 2h10v20H7zM11 5h2',
+  microphone: 'M8.5 5.5a3.5 3.5 0 0 1 7 0v6a3.5 3.5 0 0 1-7 0zM4 11.5a8 8 0 0 0 16 0M12 19.5V23',
   image: 'M3 5h18v14H3zM3 16l5-5 4 4 3-3 6 6',
   share: 'M8 9H4v12h16V9h-4M12 15V3M8.5 6L12 2.5 15.5 6',
   folder: 'M2 5h7l2 3h11v12H2z',
@@ -33,7 +35,7 @@ const SOLID_PATHS = {
 }
 
 // The stroke keeps its width in points at every `size`. `color` is a role token.
-export function Icon ({ name, size = GRID_SIZE, color = 'text' }) {
+export const Icon = memo(function Icon ({ name, size = GRID_SIZE, color = 'text' }) {
   const theme = useTheme()
   return (
     <Svg width={size} height={size} viewBox={`0 0 ${GRID_SIZE} ${GRID_SIZE}`} style={{ flexShrink: 0 }}>
@@ -42,4 +44,4 @@ export function Icon ({ name, size = GRID_SIZE, color = 'text' }) {
         : <Path d={OUTLINE_PATHS[name]} fill='none' stroke={theme[color]} strokeWidth={STROKE_WIDTH * GRID_SIZE / size} strokeLinecap='square' />}
     </Svg>
   )
-}
+})

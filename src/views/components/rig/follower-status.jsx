@@ -1,59 +1,83 @@
 // A follower's link to its leader. It can stop its own take only while the leader is unreachable.
+// No state changes the size of the preview: in portrait the status has a fixed height, and in landscape its title
+// stands in the rail and its prompt lies over the preview.
 
 import { StyleSheet, View } from 'react-native'
-import { useDispatch, useSelector } from 'react-redux'
+import { shallowEqual, useDispatch, useSelector } from 'react-redux'
 
 import { leaveCaptureMode, stopTake } from '#core/capture/capture-actions.js'
-import { SPACING } from '#styles/spacing.js'
-import { MAX_FONT_SCALE } from '#styles/typography.js'
+import { BORDER_WIDTH, SPACING } from '#styles/spacing.js'
+import { useTheme } from '#styles/theme-context.js'
+import { ReadoutText } from '#views/components/capture/readout-text.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { Icon } from '#views/components/common/icon.jsx'
 import { Text } from '#views/components/common/text.jsx'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 
-function describeConnection ({ connection, rigName, leaderName, isRecording }) {
-  if (connection === 'removed') return { icon: 'close', color: 'error', title: 'Removed from the rig', description: 'This phone’s takes are in Sessions.', hasEnded: true }
-  if (connection === 'closed') return { icon: 'close', color: 'text', title: 'The rig was closed', description: 'This phone’s takes are in Sessions.', hasEnded: true }
-  if (connection === 'reconnecting') {
-    return { icon: 'warning', color: 'warning', title: 'Leader unreachable', description: isRecording ? 'Still recording. Reconnecting…' : 'Reconnecting. Check this phone’s Wi-Fi.' }
-  }
-  return { icon: 'dot', color: 'success', title: 'Leader connected', description: `Camera set by ${leaderName} · ${rigName}` }
+const STATUS_HEIGHT = 64
+
+const STOP_ACTION = { label: 'Stop', accessibilityLabel: 'Stop this phone', variant: 'primary', createAction: stopTake }
+const DONE_ACTION = { label: 'Done', accessibilityLabel: 'Done', variant: 'strong', createAction: leaveCaptureMode }
+const ENDED_STATUS = { icon: 'close', description: 'This phone’s takes are in Sessions.', action: DONE_ACTION }
+const UNREACHABLE_STATUS = { icon: 'warning', color: 'warning', title: 'Leader unreachable' }
+
+function selectStatus ({ rig, capture }) {
+  if (rig.connection === 'removed') return { ...ENDED_STATUS, color: 'error', title: 'Removed from the rig' }
+  if (rig.connection === 'closed') return { ...ENDED_STATUS, color: 'text', title: 'The rig was closed' }
+  if (rig.connection !== 'reconnecting') return { icon: 'dot', color: 'success', title: 'Leader connected', description: `Camera set by ${rig.leaderName} · ${rig.name}` }
+  if (capture.take.status === 'recording') return { ...UNREACHABLE_STATUS, description: 'Still recording. Reconnecting…', action: STOP_ACTION }
+  return { ...UNREACHABLE_STATUS, description: 'Reconnecting. Check Wi-Fi and the leader.' }
 }
 
-// With `isCompact` it is the title alone.
-export function FollowerStatus ({ isCompact = false }) {
-  const dispatch = useDispatch()
-  const connection = useSelector((state) => state.rig.connection)
-  const rigName = useSelector((state) => state.rig.name)
-  const leaderName = useSelector((state) => state.rig.leaderName)
-  const isRecording = useSelector((state) => state.capture.take.status === 'recording')
-  const { icon, color, title, description, hasEnded } = describeConnection({ connection, rigName, leaderName, isRecording })
-  useAnnouncement(title)
+const useStatus = () => useSelector(selectStatus, shallowEqual)
 
-  const titleLine = (
-    <View style={[styles.titleLine, isCompact && styles.compact]}>
+function ActionButton ({ action: { createAction, ...buttonProps } }) {
+  const dispatch = useDispatch()
+  return <Button {...buttonProps} onPress={() => dispatch(createAction())} />
+}
+
+export function FollowerStatusTitle ({ variant }) {
+  const { icon, color, title } = useStatus()
+  useAnnouncement(title)
+  return (
+    <View style={styles.titleLine}>
       <Icon name={icon} size={12} color={color} />
-      <Text variant={isCompact ? 'detail' : 'bodyBold'} color={color} style={styles.title}>{title}</Text>
+      <ReadoutText variant={variant} color={color} style={styles.title}>{title}</ReadoutText>
     </View>
   )
-  if (isCompact) return titleLine
+}
 
+export function FollowerStatus () {
+  const theme = useTheme()
+  const { description, action } = useStatus()
   return (
-    <View style={styles.status}>
+    <View style={[styles.line, styles.status, { borderColor: theme.border }]}>
       <View accessible style={styles.content}>
-        {titleLine}
-        <Text variant='caption' color='textSecondary' numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE.chrome}>{description}</Text>
+        <FollowerStatusTitle variant='bodyBold' />
+        <Text variant='caption' color='textSecondary' numberOfLines={2}>{description}</Text>
       </View>
-      {connection === 'reconnecting' && isRecording && <Button label='Stop' accessibilityLabel='Stop this phone' variant='primary' onPress={() => dispatch(stopTake())} />}
-      {hasEnded && <Button label='Done' variant='strong' onPress={() => dispatch(leaveCaptureMode())} />}
+      {action && <ActionButton action={action} />}
+    </View>
+  )
+}
+
+export function FollowerPrompt () {
+  const theme = useTheme()
+  const isConnected = useSelector((state) => state.rig.connection === 'connected')
+  const { color, description, action } = useStatus()
+  return !isConnected && (
+    <View style={[styles.line, styles.prompt, { borderColor: theme[color], backgroundColor: theme.surfaceOverlay }]}>
+      <Text variant='detail' style={styles.content}>{description}</Text>
+      {action && <ActionButton action={action} />}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  status: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.base, paddingVertical: SPACING.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  status: { height: STATUS_HEIGHT, marginHorizontal: SPACING.base, borderTopWidth: BORDER_WIDTH },
+  prompt: { alignSelf: 'stretch', padding: SPACING.sm, paddingLeft: SPACING.md, borderWidth: BORDER_WIDTH },
   content: { flex: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  compact: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xs },
   title: { flexShrink: 1 }
 })

@@ -1,19 +1,15 @@
 import { StyleSheet, View } from 'react-native'
 
-import { CONTROL_LABELS, formatControlValue } from '#core/camera/control-format.js'
 import { SPACING } from '#styles/spacing.js'
-import { RULER_CONTROL_NAMES, formatOptions, getAppliedValue } from '#views/components/capture/control-values.js'
+import { CameraSection } from '#views/components/camera/camera-section.jsx'
 import { Notice } from '#views/components/common/notice.jsx'
 import { Row } from '#views/components/common/row.jsx'
 import { Section } from '#views/components/common/section.jsx'
-import { formatModel } from '#views/components/rig/member-status.js'
 import { SyncDetails } from '#views/components/rig/sync-details.jsx'
-import { formatResolution } from '#views/format/camera-format.js'
-import { formatSize, formatNumber, formatPercent } from '#views/format/number-format.js'
-import { THERMAL_WORDS } from '#views/format/status-words.js'
+import { formatModel } from '#views/format/camera-format.js'
+import { formatNumber, formatPercent, formatSize } from '#views/format/number-format.js'
+import { SYNC_METHOD_LABELS, THERMAL_WORDS } from '#views/format/status-words.js'
 import { joinDetails } from '#views/format/text-format.js'
-
-const METHOD_LABELS = { software: 'Software', genlock: 'Genlock', none: 'None' }
 
 const PHASE_WORDS = {
   aligned: { label: 'Aligned', color: 'success' },
@@ -32,21 +28,17 @@ const CAMERA_WORDS = {
 
 function ShutterRow ({ member }) {
   const { label, color, description } = PHASE_WORDS[member.phaseStatus]
-  return <Row label='Shutter phase' value={joinDetails([label, member.syncMethod !== 'none' && METHOD_LABELS[member.syncMethod]])} valueColor={color} description={description} />
+  return <Row label='Shutter phase' value={joinDetails([label, member.syncMethod !== 'none' && SYNC_METHOD_LABELS[member.syncMethod]])} valueColor={color} description={description} />
 }
 
-function CameraSection ({ member }) {
-  const { applied } = member
+function MemberCameraSection ({ member }) {
   const isRecording = member.takeStatus === 'recording'
-  const status = isRecording ? { label: 'Recording', color: 'accent' } : CAMERA_WORDS[member.cameraStatus]
+  const status = isRecording ? { label: 'Recording', color: 'error' } : CAMERA_WORDS[member.cameraStatus]
   return (
-    <Section title='Camera'>
+    <CameraSection applied={member.applied}>
       {member.status !== 'lost' && <Row label='Status' value={status.label} valueColor={status.color} />}
       {isRecording && <Row label='Dropped frames' value={formatNumber(member.droppedFrameCount)} valueColor={member.droppedFrameCount > 0 ? 'warning' : 'textSecondary'} />}
-      {applied && <Row label='Format' value={joinDetails([formatResolution(applied), formatControlValue('fps', applied.fps)])} />}
-      {applied && <Row label='Options' value={formatOptions(applied)} />}
-      {RULER_CONTROL_NAMES.map((name) => <Row key={name} label={CONTROL_LABELS[name]} value={formatControlValue(name, getAppliedValue(applied, name))} />)}
-    </Section>
+    </CameraSection>
   )
 }
 
@@ -66,7 +58,7 @@ export function MemberDetails ({ member }) {
         <Row label='Free storage' value={formatSize(device.freeBytes)} />
         <Row label='Temperature' value={thermal.label} valueColor={thermal.color} />
       </Section>
-      <CameraSection member={member} />
+      <MemberCameraSection member={member} />
     </View>
   )
 }

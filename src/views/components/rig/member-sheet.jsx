@@ -9,6 +9,7 @@ import { Dialog } from '#views/components/common/dialog.jsx'
 import { TextButton } from '#views/components/common/text-button.jsx'
 import { Text } from '#views/components/common/text.jsx'
 import { MemberDetails } from '#views/components/rig/member-details.jsx'
+import { selectMember } from '#views/components/rig/member-status.js'
 
 function RemoveDialog ({ member, onCancel }) {
   const dispatch = useDispatch()
@@ -18,7 +19,7 @@ function RemoveDialog ({ member, onCancel }) {
     <Dialog
       title='Remove this phone?'
       message={`${displayName} ${footageText}. It needs the join code to come back.`}
-      actions={[{ label: 'Cancel', onPress: onCancel }, { label: 'Remove', variant: 'danger', onPress: () => dispatch(removeDevice(id)) }]}
+      actions={[{ label: 'Cancel', variant: 'strong', onPress: onCancel }, { label: 'Remove', variant: 'danger', onPress: () => dispatch(removeDevice(id)) }]}
       onClose={onCancel}
     />
   )
@@ -26,7 +27,7 @@ function RemoveDialog ({ member, onCancel }) {
 
 // One member of the leader's rig. It closes when that phone is no longer a member.
 export function MemberSheet ({ deviceId, onClose }) {
-  const member = useSelector((state) => state.rig.members.find(({ device }) => device.id === deviceId))
+  const member = useSelector((state) => selectMember(state, deviceId))
   const [isConfirming, setIsConfirming] = useState(false)
   const hasLeft = member === undefined
 

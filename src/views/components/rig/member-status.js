@@ -1,12 +1,11 @@
 import { THERMAL_WORDS } from '#views/format/status-words.js'
-import { joinDetails } from '#views/format/text-format.js'
 
 // A member's status reaches the leader up to half a second late, so it is not held against a take that has just started.
 const STATUS_GRACE_S = 1
 
 export const selectIsRigRecording = ({ capture: { take } }) => take.status === 'recording' && take.elapsedS >= STATUS_GRACE_S
 
-export const formatModel = (device) => joinDetails([device.model, device.hasDepth ? 'LiDAR' : 'No depth'])
+export const selectMember = (state, deviceId) => state.rig.members.find(({ device }) => device.id === deviceId)
 
 // The most urgent condition of a member as `{ label, color }`, or null. Sync quality has its own badge.
 export function getMemberProblem (member, isRigRecording) {

@@ -3,19 +3,20 @@
 import { StyleSheet, View } from 'react-native'
 
 import { SPACING } from '#styles/spacing.js'
+import { CameraSection } from '#views/components/camera/camera-section.jsx'
 import { BottomSheet } from '#views/components/common/bottom-sheet.jsx'
 import { Notice } from '#views/components/common/notice.jsx'
 import { Row } from '#views/components/common/row.jsx'
 import { Section } from '#views/components/common/section.jsx'
 import { SyncBadge } from '#views/components/common/sync-badge.jsx'
 import { Text } from '#views/components/common/text.jsx'
-import { CameraSection } from '#views/components/sessions/camera-section.jsx'
 import { findSyncEntry } from '#views/components/sessions/session-devices.js'
 import { formatGap, formatTakePosition } from '#views/components/sessions/session-time.js'
 import { TracksSection } from '#views/components/sessions/tracks-section.jsx'
+import { formatModel } from '#views/format/camera-format.js'
 import { formatNumber } from '#views/format/number-format.js'
-import { ROLE_LABELS, SYNC_METHOD_LABELS } from '#views/format/session-words.js'
-import { STOP_REASON_TEXTS } from '#views/format/status-words.js'
+import { ROLE_LABELS } from '#views/format/session-words.js'
+import { STOP_REASON_TEXTS, SYNC_METHOD_LABELS } from '#views/format/status-words.js'
 import { joinDetails } from '#views/format/text-format.js'
 import { formatInterval, formatOffset } from '#views/format/time-format.js'
 import { useTimeUnit } from '#views/hooks/use-time-unit.js'
@@ -59,7 +60,7 @@ export function DeviceSheet ({ session, device, onClose }) {
         <View style={styles.heading}>
           <View style={styles.name}>
             <Text variant='title' accessibilityRole='header'>{device.displayName}</Text>
-            <Text variant='detail' color='textSecondary'>{joinDetails([device.model, device.hasDepth ? 'LiDAR' : 'No depth'])}</Text>
+            <Text variant='detail' color='textSecondary'>{formatModel(device)}</Text>
           </View>
           {entry && device.role === 'follower' && <SyncBadge badge={entry.badge} />}
         </View>
@@ -67,7 +68,7 @@ export function DeviceSheet ({ session, device, onClose }) {
         {entry && <MeasurementsSection device={device} entry={entry} />}
         {entry && <AlignmentSection session={session} entry={entry} />}
         <TracksSection title='Tracks' session={session} deviceId={device.id} />
-        {device.settings && <CameraSection settings={device.settings} />}
+        {device.settings && <CameraSection applied={device.settings} />}
       </View>
     </BottomSheet>
   )

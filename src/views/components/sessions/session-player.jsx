@@ -1,7 +1,6 @@
 // The poster, replaced by the movie at the first Play or seek. Both show the whole frame.
 
-import { useFocusEffect } from '@react-navigation/native'
-import { useCallback, useState } from 'react'
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { SPACING } from '#styles/spacing.js'
@@ -12,42 +11,9 @@ import { IconButton } from '#views/components/common/icon-button.jsx'
 import { Text } from '#views/components/common/text.jsx'
 import { PackageImage } from '#views/components/sessions/package-image.jsx'
 import { Scrubber } from '#views/components/sessions/scrubber.jsx'
+import { usePlayback } from '#views/components/sessions/use-playback.js'
 import { formatDuration } from '#views/format/time-format.js'
 import { usePlatform } from '#views/hooks/use-platform.js'
-
-const SEEK_EPSILON_S = 1e-6
-
-// `seekPositionS` is null while the poster is shown. The movie is unloaded when the page loses focus,
-// so that it holds no decoder during a take.
-function usePlayback (durationS) {
-  const [isPlaying, setIsPlaying] = useState(false)
-  const [positionS, setPositionS] = useState(0)
-  const [seekPositionS, setSeekPositionS] = useState(null)
-
-  useFocusEffect(useCallback(() => () => {
-    setIsPlaying(false)
-    setSeekPositionS(null)
-  }, []))
-
-  // VideoPlayer seeks when its position changes, so a repeated position must differ from the last.
-  function seekTo (targetS) {
-    setPositionS(targetS)
-    setSeekPositionS((previousS) => previousS === targetS ? targetS + SEEK_EPSILON_S : targetS)
-  }
-
-  function togglePlayback () {
-    if (positionS >= durationS) seekTo(0)
-    else if (seekPositionS === null) seekTo(positionS)
-    setIsPlaying(!isPlaying)
-  }
-
-  function endPlayback () {
-    setIsPlaying(false)
-    setPositionS(durationS)
-  }
-
-  return { isPlaying, positionS, seekPositionS, setPositionS, seekTo, togglePlayback, endPlayback }
-}
 
 export function SessionPlayer ({ posterUri, videoUri, durationS }) {
   const { VideoPlayer } = usePlatform()
@@ -88,7 +54,7 @@ export function SessionPlayer ({ posterUri, videoUri, durationS }) {
 }
 
 const styles = StyleSheet.create({
-  player: { backgroundColor: DARK_THEME.surface },
+  player: { backgroundColor: DARK_THEME.surfaceSunken },
   picture: { aspectRatio: 3 / 2 },
   controls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   time: { paddingHorizontal: SPACING.md },

@@ -1,19 +1,18 @@
 import { StyleSheet, View } from 'react-native'
 
 import { SPACING } from '#styles/spacing.js'
-import { MAX_FONT_SCALE } from '#styles/typography.js'
+import { useTheme } from '#styles/theme-context.js'
 import { Text } from '#views/components/common/text.jsx'
 import { Touchable } from '#views/components/common/touchable.jsx'
 import { PlotSpan } from '#views/components/sessions/plot-span.jsx'
 import { findSyncEntry } from '#views/components/sessions/session-devices.js'
 import { getMeasurement } from '#views/components/sessions/sync-chart-model.js'
-import { SYNC_METHOD_LABELS } from '#views/format/session-words.js'
-import { SYNC_BADGES } from '#views/format/status-words.js'
+import { SYNC_BADGES, SYNC_METHOD_LABELS } from '#views/format/status-words.js'
 import { NO_VALUE, joinDetails, joinSpoken } from '#views/format/text-format.js'
 import { formatInterval } from '#views/format/time-format.js'
 import { useTimeUnit } from '#views/hooks/use-time-unit.js'
 
-const DOT_SIZE = 7
+const DOT_SIZE = 8
 
 // The one fact about a phone that matters most. The device sheet has the rest.
 function getSummary (session, device, entry) {
@@ -27,19 +26,16 @@ function getSummary (session, device, entry) {
   return { label: joinDetails([grade, methods.has('genlock') && SYNC_METHOD_LABELS.genlock]), color: 'textSecondary' }
 }
 
-function Plot ({ metric, scale, measurement }) {
-  const { getPosition } = scale
-  const { valueUs, boundUs, color } = measurement ?? {}
+// The line spans the bound of a measurement that has one, and otherwise starts at zero.
+function Plot ({ metric, scale: { getPosition }, measurement: { valueUs, boundUs, color } }) {
+  const theme = useTheme()
+  const [startUs, endUs] = boundUs ? [valueUs - boundUs, valueUs + boundUs] : [Math.min(0, valueUs), Math.max(0, valueUs)]
   return (
-    <View style={syncColumnStyles.plot}>
-      <PlotSpan start={getPosition(-metric.goodLimitUs)} end={getPosition(metric.goodLimitUs)} color='surfaceSunken' />
-      {scale.ticksUs.map((tickUs) => <PlotSpan key={tickUs} start={getPosition(tickUs)} color='border' />)}
-      {measurement && (
-        <>
-          <PlotSpan start={getPosition(boundUs ? valueUs - boundUs : Math.min(0, valueUs))} end={getPosition(boundUs ? valueUs + boundUs : Math.max(0, valueUs))} color={color} style={styles.line} />
-          <PlotSpan start={getPosition(valueUs)} color={color} style={styles.dot} />
-        </>
-      )}
+    <View style={[styles.plot, { backgroundColor: theme.surfaceSunken }]}>
+      <PlotSpan start={getPosition(-metric.goodLimitUs)} end={getPosition(metric.goodLimitUs)} color='successTint' />
+      <PlotSpan start={getPosition(0)} color='borderStrong' />
+      <PlotSpan start={getPosition(startUs)} end={getPosition(endUs)} color={color} style={styles.line} />
+      <PlotSpan start={getPosition(valueUs)} color={color} style={styles.dot} />
     </View>
   )
 }
@@ -49,37 +45,35 @@ export function SyncReportRow ({ session, device, metric, scale, onPress }) {
   const entry = findSyncEntry(session, device.id)
   const measurement = getMeasurement(metric, entry)
   const summary = getSummary(session, device, entry)
-  const valueText = measurement ? formatInterval(measurement.valueUs, timeUnit, { isSigned: metric.isSigned }) : NO_VALUE
+  const unmeasuredText = device.role === 'leader' ? 'Reference' : NO_VALUE
+  const valueText = measurement ? formatInterval(measurement.valueUs, timeUnit, { isSigned: metric.isSigned }) : unmeasuredText
   const boundText = measurement?.boundUs ? `±${formatInterval(measurement.boundUs, timeUnit)}` : null
-  const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALE.chrome }
   return (
     <Touchable
       accessibilityLabel={joinSpoken([device.displayName, summary.label, measurement && `${metric.label} ${valueText}`, boundText])}
       accessibilityHint='Shows this phone’s full report'
       onPress={onPress}
-      style={syncColumnStyles.row}
+      style={styles.row}
     >
-      <View style={syncColumnStyles.name}>
-        <Text variant='detail' {...textProps}>{device.displayName}</Text>
-        <Text variant='caption' color={summary.color} {...textProps}>{summary.label}</Text>
+      <View style={styles.textLine}>
+        <Text variant='detailBold' style={styles.name}>
+          {device.displayName} <Text variant='caption' color={summary.color}>{summary.label}</Text>
+        </Text>
+        <Text variant='detail' color={measurement ? 'text' : 'textSecondary'} style={styles.value}>
+          {valueText}{boundText && <Text variant='caption' color='textSecondary'> {boundText}</Text>}
+        </Text>
       </View>
-      <Plot metric={metric} scale={scale} measurement={measurement} />
-      <View style={syncColumnStyles.value}>
-        <Text variant='detail' {...textProps}>{valueText}</Text>
-        {boundText && <Text variant='caption' color='textSecondary' {...textProps}>{boundText}</Text>}
-      </View>
+      {measurement && <Plot metric={metric} scale={scale} measurement={measurement} />}
     </Touchable>
   )
 }
 
-export const syncColumnStyles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  name: { flex: 1, justifyContent: 'center', paddingVertical: SPACING.xs },
-  plot: { width: '32%', justifyContent: 'center' },
-  value: { width: '26%', alignItems: 'flex-end', justifyContent: 'center' }
-})
-
 const styles = StyleSheet.create({
-  line: { height: 1.5 },
+  row: { justifyContent: 'center', gap: SPACING.xxs, paddingVertical: 6 },
+  textLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  name: { flexShrink: 1 },
+  value: { marginLeft: 'auto' },
+  plot: { height: SPACING.md, justifyContent: 'center' },
+  line: { height: 2 },
   dot: { width: DOT_SIZE, height: DOT_SIZE, marginLeft: -DOT_SIZE / 2, borderRadius: DOT_SIZE / 2 }
 })

@@ -9,12 +9,10 @@ import { SegmentedControl } from '#views/components/common/segmented-control.jsx
 import { Text } from '#views/components/common/text.jsx'
 import { findDevice } from '#views/components/sessions/session-devices.js'
 import { SYNC_METRICS, createChartScale } from '#views/components/sessions/sync-chart-model.js'
-import { SyncReportRow, syncColumnStyles } from '#views/components/sessions/sync-report-row.jsx'
-import { formatNumber } from '#views/format/number-format.js'
+import { SyncReportRow } from '#views/components/sessions/sync-report-row.jsx'
 import { formatInterval } from '#views/format/time-format.js'
 import { useTimeUnit } from '#views/hooks/use-time-unit.js'
 
-const TICK_LABEL_WIDTH = 72
 const METRIC_OPTIONS = Object.entries(SYNC_METRICS).map(([value, { label }]) => ({ value, label }))
 
 const METRIC_DESCRIPTIONS = {
@@ -23,19 +21,12 @@ const METRIC_DESCRIPTIONS = {
   phase: 'Worst distance from the leader’s exposure start, apart from clock error.'
 }
 
+// The ticks are evenly spaced, and the first and last are the ends of the plot.
 function Axis ({ metric, scale, timeUnit }) {
-  const formatTick = (valueUs) => timeUnit === 'ms'
-    ? formatNumber(valueUs / 1000, { fractionDigits: valueUs % 1000 === 0 ? 0 : 1, isSigned: metric.isSigned })
-    : formatNumber(valueUs, { isSigned: metric.isSigned })
+  const formatTick = (tickUs) => tickUs === 0 ? '0' : formatInterval(tickUs, timeUnit, { isSigned: metric.isSigned })
   return (
-    <View aria-hidden style={syncColumnStyles.row}>
-      <View style={syncColumnStyles.name} />
-      <View style={[syncColumnStyles.plot, styles.axis]}>
-        {scale.ticksUs.map((tickUs) => (
-          <Text key={tickUs} variant='caption' color='textSecondary' allowFontScaling={false} style={[styles.tick, { left: `${scale.getPosition(tickUs) * 100}%` }]}>{formatTick(tickUs)}</Text>
-        ))}
-      </View>
-      <View style={syncColumnStyles.value} />
+    <View aria-hidden style={styles.axis}>
+      {scale.ticksUs.map((tickUs) => <Text key={tickUs} variant='caption' color='textSecondary'>{formatTick(tickUs)}</Text>)}
     </View>
   )
 }
@@ -54,13 +45,13 @@ export function SyncReport ({ session, onOpenDevice }) {
       <View style={styles.report}>
         <SegmentedControl isFullWidth label='Figure in the chart' options={METRIC_OPTIONS} value={metricName} onChange={setMetricName} />
         <View>
-          <Axis metric={metric} scale={scale} timeUnit={timeUnit} />
           {devices.map((device) => (
             <SyncReportRow key={device.id} session={session} device={device} metric={metric} scale={scale} onPress={() => onOpenDevice(device.id)} />
           ))}
+          <Axis metric={metric} scale={scale} timeUnit={timeUnit} />
         </View>
         <Text variant='caption' color='textSecondary'>
-          {METRIC_DESCRIPTIONS[metricName]} Shaded is good: within {formatInterval(metric.goodLimitUs, timeUnit)}.
+          Green band: within {formatInterval(metric.goodLimitUs, timeUnit)}. {METRIC_DESCRIPTIONS[metricName]}
           {isFollower ? ` The leader’s copy covers all ${session.devices.length} phones.` : ' Tap a phone for its tracks and full report.'}
         </Text>
       </View>
@@ -69,7 +60,6 @@ export function SyncReport ({ session, onOpenDevice }) {
 }
 
 const styles = StyleSheet.create({
-  report: { gap: SPACING.md, paddingVertical: SPACING.sm },
-  axis: { height: 20 },
-  tick: { position: 'absolute', width: TICK_LABEL_WIDTH, marginLeft: -TICK_LABEL_WIDTH / 2, textAlign: 'center' }
+  report: { gap: SPACING.sm, paddingVertical: SPACING.sm },
+  axis: { flexDirection: 'row', justifyContent: 'space-between' }
 })

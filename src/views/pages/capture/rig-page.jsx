@@ -29,7 +29,7 @@ function CloseRigButton () {
         <Dialog
           title='Close the rig?'
           message={`Every phone leaves ${rigName} and keeps the takes that it recorded.`}
-          actions={[{ label: 'Cancel', onPress: cancel }, { label: 'Close rig', variant: 'danger', onPress: () => dispatch(leaveCaptureMode()) }]}
+          actions={[{ label: 'Cancel', variant: 'strong', onPress: cancel }, { label: 'Close rig', variant: 'danger', onPress: () => dispatch(leaveCaptureMode()) }]}
           onClose={cancel}
         />
       )}

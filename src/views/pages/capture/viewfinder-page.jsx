@@ -1,28 +1,27 @@
 // The viewfinder of Solo, the leader and a follower. PreviewStage has the same position in the tree in every layout,
 // so that rotating the phone or opening the control sheet never remounts the camera preview.
 
-import { useState } from 'react'
+import { useCallback, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSelector } from 'react-redux'
 
 import { SPACING } from '#styles/spacing.js'
 import { useTheme } from '#styles/theme-context.js'
+import { CameraReadouts } from '#views/components/capture/camera-readouts.jsx'
+import { CaptureMessages } from '#views/components/capture/capture-messages.jsx'
 import { ControlSheet } from '#views/components/capture/control-sheet.jsx'
-import { FormatLine } from '#views/components/capture/format-line.jsx'
 import { InfoRail } from '#views/components/capture/info-rail.jsx'
 import { PreTakeDialog } from '#views/components/capture/pre-take-dialog.jsx'
 import { PreviewStage } from '#views/components/capture/preview-stage.jsx'
 import { READOUT_FONT_SCALE } from '#views/components/capture/readout-text.jsx'
-import { SyncPanel } from '#views/components/capture/sync-panel.jsx'
-import { SavedTakeMessage, StillMessage, TakeProgressMessage } from '#views/components/capture/take-messages.jsx'
 import { TransportBar } from '#views/components/capture/transport-bar.jsx'
-import { useExit } from '#views/components/capture/use-exit.jsx'
-import { ValueBar } from '#views/components/capture/value-bar.jsx'
+import { useViewfinderExit } from '#views/components/capture/use-viewfinder-exit.jsx'
+import { ViewfinderAnnouncements } from '#views/components/capture/viewfinder-announcements.jsx'
 import { ViewfinderHeader } from '#views/components/capture/viewfinder-header.jsx'
 import { WarningBanner } from '#views/components/capture/warning-banner.jsx'
 import { MaxFontScaleContext } from '#views/components/common/text.jsx'
-import { FollowerStatus } from '#views/components/rig/follower-status.jsx'
+import { FollowerPrompt, FollowerStatus, FollowerStatusTitle } from '#views/components/rig/follower-status.jsx'
 import { JoinRequestMessage } from '#views/components/rig/join-requests.jsx'
 import { PhoneStrip } from '#views/components/rig/phone-strip.jsx'
 import { RigSheet } from '#views/components/rig/rig-sheet.jsx'
@@ -31,8 +30,7 @@ function Viewfinder ({ mode }) {
   const theme = useTheme()
   const insets = useSafeAreaInsets()
   const frame = useSafeAreaFrame()
-  const { exitViewfinder, exitDialog } = useExit()
-  const isLeaderConnected = useSelector((state) => state.rig.connection === 'connected')
+  const { exitViewfinder, exitDialog } = useViewfinderExit()
   // The control that the sheet shows, or null while it is closed.
   const [controlName, setControlName] = useState(null)
   // The `initialDeviceId` of RigSheet in an object, or null while it is closed.
@@ -43,39 +41,33 @@ function Viewfinder ({ mode }) {
   const isSheetOpen = controlName !== null
   const hasInfoRail = isLandscape && !isSheetOpen
   const selectControl = isFollower ? undefined : setControlName
-  const openRigSheet = (initialDeviceId = null) => setRigSheet({ initialDeviceId })
-  const safeAreaStyle = { paddingTop: insets.top, paddingRight: insets.right, paddingBottom: Math.max(insets.bottom, SPACING.sm), paddingLeft: insets.left }
+  const openRigSheet = useCallback((initialDeviceId = null) => setRigSheet({ initialDeviceId }), [])
+  const safeAreaStyle = { paddingTop: Math.max(insets.top, SPACING.sm), paddingRight: insets.right, paddingBottom: Math.max(insets.bottom, SPACING.sm), paddingLeft: insets.left }
 
   return (
     <View style={[styles.fill, isLandscape && styles.landscape, safeAreaStyle, { backgroundColor: theme.surface }]}>
       {hasInfoRail && (
         <InfoRail onExit={exitViewfinder} onSelectControl={selectControl} onOpenSync={openRigSheet}>
-          {isLeaderConnected && <FollowerStatus isCompact />}
+          {isFollower && <FollowerStatusTitle variant='detail' />}
         </InfoRail>
       )}
       <View style={styles.fill}>
-        {!hasInfoRail && <ViewfinderHeader isNarrow={isLandscape} onExit={exitViewfinder} />}
-        {!hasInfoRail && <SyncPanel onPress={openRigSheet} />}
+        {!hasInfoRail && <ViewfinderHeader isNarrow={isLandscape} onExit={exitViewfinder} onOpenSync={openRigSheet} />}
         <PreviewStage isLandscape={isLandscape} banner={<WarningBanner />}>
-          <TakeProgressMessage />
-          <SavedTakeMessage />
-          <StillMessage />
+          <CaptureMessages />
           <JoinRequestMessage onPress={openRigSheet} />
+          {isFollower && isLandscape && <FollowerPrompt />}
         </PreviewStage>
         {mode === 'leader' && !isSheetOpen && <PhoneStrip onSelect={openRigSheet} />}
-        {!isLandscape && !isSheetOpen && (
-          <>
-            <ValueBar onSelect={selectControl} />
-            <FormatLine onSelect={selectControl} />
-          </>
-        )}
-        {isFollower && !(hasInfoRail && isLeaderConnected) && <FollowerStatus />}
+        {!isLandscape && !isSheetOpen && <CameraReadouts onSelectControl={selectControl} />}
+        {isFollower && !isLandscape && <FollowerStatus />}
       </View>
       {!isFollower && !isSheetOpen && <TransportBar isVertical={isLandscape} onOpenControls={() => setControlName('iso')} />}
       {isSheetOpen && <ControlSheet controlName={controlName} isLandscape={isLandscape} onSelect={setControlName} onClose={() => setControlName(null)} />}
       {rigSheet !== null && <RigSheet {...rigSheet} onClose={() => setRigSheet(null)} />}
       <PreTakeDialog />
       {exitDialog}
+      <ViewfinderAnnouncements />
     </View>
   )
 }

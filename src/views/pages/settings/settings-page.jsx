@@ -2,7 +2,6 @@ import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { FRAME_RATES } from '#core/common/common-schemas.js'
 import { updateSettings } from '#core/settings/settings-actions.js'
 import { SPACING } from '#styles/spacing.js'
 import { Field } from '#views/components/common/field.jsx'
@@ -11,18 +10,17 @@ import { Row } from '#views/components/common/row.jsx'
 import { Section } from '#views/components/common/section.jsx'
 import { SegmentedControl } from '#views/components/common/segmented-control.jsx'
 import { Spinner } from '#views/components/common/spinner.jsx'
+import { FRAME_RATE_OPTIONS } from '#views/format/camera-format.js'
 import { GENLOCK_WORDS } from '#views/format/status-words.js'
 import { Page } from '#views/layouts/page.jsx'
 import { DisplayNameField } from '#views/pages/settings/display-name-field.jsx'
 import { StorageReserveSheet, formatStorageReserve } from '#views/pages/settings/storage-reserve-sheet.jsx'
 
-const FRAME_RATE_OPTIONS = FRAME_RATES.map((fps) => ({ value: fps, label: String(fps), accessibilityLabel: `${fps} fps` }))
 const TIME_UNIT_OPTIONS = [{ value: 'us', label: 'Microseconds' }, { value: 'ms', label: 'Milliseconds' }]
 
 export function SettingsPage () {
   const dispatch = useDispatch()
   const settings = useSelector((state) => state.settings)
-  const freeBytes = useSelector((state) => state.device.freeBytes)
   const genlock = GENLOCK_WORDS[useSelector((state) => state.device.genlockStatus)]
   const [isReserveSheetOpen, setIsReserveSheetOpen] = useState(false)
   const saveSettings = (changes) => dispatch(updateSettings(changes))
@@ -55,7 +53,7 @@ export function SettingsPage () {
         <SegmentedControl isFullWidth label='Unit of sync figures' options={TIME_UNIT_OPTIONS} value={settings.timeUnit} onChange={(timeUnit) => saveSettings({ timeUnit })} style={styles.units} />
       </Section>
       {isReserveSheetOpen && (
-        <StorageReserveSheet reserveBytes={settings.storageReserveBytes} freeBytes={freeBytes} onSelect={selectReserve} onClose={() => setIsReserveSheetOpen(false)} />
+        <StorageReserveSheet reserveBytes={settings.storageReserveBytes} onSelect={selectReserve} onClose={() => setIsReserveSheetOpen(false)} />
       )}
     </Page>
   )

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native'
+import { useSelector } from 'react-redux'
 
 import { STORAGE_RESERVES_BYTES } from '#core/settings/settings-schema.js'
 import { SPACING } from '#styles/spacing.js'
@@ -10,7 +11,8 @@ import { formatSize } from '#views/format/number-format.js'
 
 export const formatStorageReserve = (reserveBytes) => reserveBytes === 0 ? 'None' : formatSize(reserveBytes)
 
-export function StorageReserveSheet ({ reserveBytes, freeBytes, onSelect, onClose }) {
+export function StorageReserveSheet ({ reserveBytes, onSelect, onClose }) {
+  const freeBytes = useSelector((state) => state.device.freeBytes)
   return (
     <BottomSheet title='Storage reserve' closeLabel='Cancel' onClose={onClose}>
       <Text variant='detail' color='textSecondary' style={styles.explanation}>

@@ -1,4 +1,4 @@
-// Confirmations over the preview.
+// Progress and confirmations over the preview.
 
 import { useEffect, useState } from 'react'
 import { StyleSheet } from 'react-native'
@@ -11,7 +11,12 @@ import { formatCount } from '#views/format/number-format.js'
 const SAVED_MESSAGE_DURATION_MS = 5000
 const PROGRESS_TEXTS = { starting: 'Starting', stopping: 'Saving' }
 
-export function TakeProgressMessage () {
+function MeteringMessage () {
+  const isMetering = useSelector((state) => state.camera.isMetering)
+  return isMetering && <StageMessage icon='refresh' text='Metering' />
+}
+
+function TakeProgressMessage () {
   const text = useSelector((state) => PROGRESS_TEXTS[state.capture.take.status])
   return text !== undefined && <StageMessage text={text} />
 }
@@ -37,7 +42,7 @@ function SavedTake ({ savedTake }) {
   return <Notice tone='error' {...describeIncompleteTake(savedTake)} onDismiss={() => setIsDismissed(true)} style={styles.notice} />
 }
 
-export function SavedTakeMessage () {
+function SavedTakeMessage () {
   const savedTake = useSelector((state) => state.capture.savedTake)
   return savedTake !== null && <SavedTake key={savedTake.directoryName} savedTake={savedTake} />
 }
@@ -49,10 +54,21 @@ function describeStill ({ status, deliveredCount, expectedCount }, isLeader) {
   return deliveredCount < expectedCount ? { icon: 'warning', iconColor: 'warning', text } : { icon: 'check', iconColor: 'success', text }
 }
 
-export function StillMessage () {
+function StillMessage () {
   const still = useSelector((state) => state.capture.still)
   const isLeader = useSelector((state) => state.capture.mode === 'leader')
   return still !== null && <StageMessage {...describeStill(still, isLeader)} />
+}
+
+export function CaptureMessages () {
+  return (
+    <>
+      <MeteringMessage />
+      <TakeProgressMessage />
+      <SavedTakeMessage />
+      <StillMessage />
+    </>
+  )
 }
 
 const styles = StyleSheet.create({

@@ -45,7 +45,7 @@ function selectQuestion (state) {
 }
 
 // The caller renders `exitDialog` outside its layouts, so that the question survives a rotation.
-export function useExit () {
+export function useViewfinderExit () {
   const dispatch = useDispatch()
   const navigation = useNavigation()
   const mode = useSelector((state) => state.capture.mode)

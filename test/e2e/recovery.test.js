@@ -81,7 +81,7 @@ describe('the iPhone’s box order', () => {
   })
 })
 
-describe.each(['frag_keyframe+empty_moov', 'frag_keyframe+empty_moov+default_base_moof', 'frag_keyframe'])('the streaming order (%s)', (movieFlags) => {
+describe.each(['frag_keyframe+empty_moov', 'frag_keyframe+empty_moov+default_base_moof', 'frag_keyframe', 'frag_keyframe+dash'])('the streaming order (%s)', (movieFlags) => {
   let movie
   beforeAll(() => { movie = writeStreamingMovie(['-i', CLIP_PATH, '-c', 'copy', '-movflags', movieFlags]) })
 

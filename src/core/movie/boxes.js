@@ -4,8 +4,8 @@ import { concatBytes, createView, encodeLatin1 } from '#core/movie/bytes.js'
 
 export const BOX_HEADER_BYTES = 8
 export const LARGE_BOX_HEADER_BYTES = 16
-export const UINT32_RANGE = 2 ** 32
 
+const UINT32_RANGE = 2 ** 32
 const LARGE_SIZE_MARKER = 1
 const BOX_TYPE_PATTERN = /^[\x20-\x7e\xa9]{4}$/
 

@@ -28,21 +28,20 @@ async function readNalUnit (reader, offset, nalLengthBytes) {
   const hasTemporalId = (secondByte & 7) !== 0
   if (sizeBytes < NAL_HEADER_BYTES || layerId !== 0 || !hasTemporalId || !(isSlice || isPrefix || SUFFIX_TYPES.includes(type))) return null
 
-  // A conforming unit never ends with a zero byte, so one that does reaches into a zero-filled tail.
+  // A conforming unit never ends with a zero byte. One that does is padded by the encoder if a header
+  // follows it, and otherwise reaches into a zero-filled tail.
   const endOffset = offset + nalLengthBytes + sizeBytes
-  const [lastByte] = await reader.readBytes(endOffset - 1, 1)
-  return { isSlice, isSync, isPrefix, isFirstSlice: isSlice && sliceByte >= 0x80, endOffset, isComplete: lastByte > 0 }
+  const isComplete = (await reader.readBytes(endOffset - 1, 1 + BOX_HEADER_BYTES)).some((byte) => byte !== 0)
+  return { isSlice, isSync, isPrefix, isFirstSlice: isSlice && sliceByte >= 0x80, endOffset, isComplete }
 }
 
 // Returns the slice count of an indexed sample, or 0 when its bytes are not the frame that the index describes.
 export async function countIntactSlices (reader, { offset, sizeBytes, isSync }, nalLengthBytes) {
-  // An encoder may pad a sample with zeros. They are no zero-filled tail when a box header follows.
-  const isFollowedByData = (await reader.readBytes(offset + sizeBytes, BOX_HEADER_BYTES)).some((byte) => byte !== 0)
   let sliceCount = 0
   let unitOffset = offset
   while (unitOffset < offset + sizeBytes) {
     const unit = await readNalUnit(reader, unitOffset, nalLengthBytes)
-    if (unit === null || !(unit.isComplete || isFollowedByData) || (unit.isSlice && isSync && !unit.isSync)) return 0
+    if (unit === null || !unit.isComplete || (unit.isSlice && isSync && !unit.isSync)) return 0
     if (unit.isSlice) sliceCount++
     unitOffset = unit.endOffset
   }

@@ -1,6 +1,7 @@
 // Finds what a movie holds, without changing it. It accepts a finalized movie, the iPhone's order
 // (each index box after its media) and the streaming order (before it), cut or zero-filled anywhere.
 
+import { NS_PER_S } from '#core/common/units.js'
 import { MovieError, encodeBoxHeader, readOrNull } from '#core/movie/boxes.js'
 import { parseFragmentBox } from '#core/movie/fragment-box.js'
 import { countIntactSlices, findCompleteFrames } from '#core/movie/hevc-frames.js'
@@ -8,7 +9,8 @@ import { parseMovieBox } from '#core/movie/movie-box.js'
 import { createMovieReader } from '#core/movie/movie-reader.js'
 import { MAX_SAMPLE_COUNT } from '#core/movie/sample-list.js'
 
-const PADDING_TYPES = ['wide', 'free', 'skip', 'mfra', 'udta', 'meta', 'uuid']
+// Top-level boxes that hold no sample and no sample table.
+const AUXILIARY_TYPES = ['wide', 'free', 'skip', 'udta', 'meta', 'uuid', 'mfra', 'sidx', 'styp', 'prft']
 
 // Returns the first box from `offset` on that is not a complete box of `skippedTypes`, and where it starts.
 async function skipBoxes (reader, offset, skippedTypes) {
@@ -23,7 +25,7 @@ async function skipBoxes (reader, offset, skippedTypes) {
 // Returns where the index box and the media of `samples` end, or null when that media is not all there.
 async function findFragmentEnd (reader, indexBox, samples) {
   if (samples.mediaEndOffset <= indexBox.offset) return indexBox.endOffset
-  const { box } = await skipBoxes(reader, indexBox.endOffset, PADDING_TYPES)
+  const { box } = await skipBoxes(reader, indexBox.endOffset, AUXILIARY_TYPES)
   return box?.type === 'mdat' && box.isComplete && samples.mediaEndOffset <= box.endOffset ? box.endOffset : null
 }
 
@@ -43,7 +45,7 @@ async function readFragments (reader, movieBox, onProgress) {
     sampleCount += fragment.samples.presentationTimes.length
     if (sampleCount > MAX_SAMPLE_COUNT) throw new MovieError(`more than ${MAX_SAMPLE_COUNT} samples`)
     onProgress(fragment.endOffset / reader.sizeBytes)
-    const { box } = await skipBoxes(reader, fragment.endOffset, [...PADDING_TYPES, 'mdat'])
+    const { box } = await skipBoxes(reader, fragment.endOffset, [...AUXILIARY_TYPES, 'mdat'])
     const previousFragment = fragment
     fragment = box?.type === 'moof' && box.isComplete ? await readOrNull(() => readFragment(reader, box, track, previousFragment)) : null
   }
@@ -60,7 +62,7 @@ async function readFragments (reader, movieBox, onProgress) {
 // Finalization extends the first mdat over the fragments and renames their moov to hoov before the new
 // moov is complete. `patches` reverse both steps.
 async function readUnfinalizedFragments (reader, onProgress) {
-  const { box: mediaBox } = await skipBoxes(reader, 0, ['ftyp', ...PADDING_TYPES])
+  const { box: mediaBox } = await skipBoxes(reader, 0, ['ftyp', ...AUXILIARY_TYPES])
   const hiddenBox = mediaBox?.type === 'mdat' ? await reader.findBoxByFirstChild('mvhd', mediaBox.offset + mediaBox.headerBytes) : null
   if (hiddenBox === null) throw new MovieError('no complete moov box')
   return {
@@ -73,7 +75,7 @@ async function readUnfinalizedFragments (reader, onProgress) {
 }
 
 async function readWholeFragments (reader, onProgress) {
-  const { box } = await skipBoxes(reader, 0, ['ftyp', 'mdat', 'hoov', ...PADDING_TYPES])
+  const { box } = await skipBoxes(reader, 0, ['ftyp', 'mdat', 'hoov', ...AUXILIARY_TYPES])
   const contents = box?.type === 'moov' && box.isComplete ? await readOrNull(() => readFragments(reader, box, onProgress)) : null
   return contents ? { ...contents, patches: [] } : readUnfinalizedFragments(reader, onProgress)
 }
@@ -90,7 +92,7 @@ async function assertOnlyTailFollows (reader, offset) {
 // certainty: other tracks interleave their media, and reordered frames do not match the index lines.
 async function readTail (reader, { track, fragments, lastSliceCount }) {
   const lastFragment = fragments[fragments.length - 1]
-  const { box: firstBox } = await skipBoxes(reader, lastFragment.endOffset, PADDING_TYPES)
+  const { box: firstBox } = await skipBoxes(reader, lastFragment.endOffset, AUXILIARY_TYPES)
   const indexBox = firstBox?.type === 'moof' && firstBox.isComplete ? firstBox : null
   const mediaBox = indexBox ? await reader.readBox(indexBox.endOffset) : firstBox
   const tailFragment = indexBox && await readOrNull(() => readFragment(reader, indexBox, track, lastFragment))
@@ -104,6 +106,7 @@ async function readTail (reader, { track, fragments, lastSliceCount }) {
 
 // Rejects with a MovieError when the movie has no readable track. Otherwise:
 //   frameTimes   of the frames in whole fragments, ascending, in track.timescale
+//   isReordered  the frames are not stored in that order, so Phaseline did not write the movie
 //   endTime, endOffset, sequenceNumber   where those fragments end
 //   isIntact     nothing else is in the file, and players can open it
 //   patches, tail   what planMovieRepair needs
@@ -112,14 +115,16 @@ export async function scanMovie ({ fileSystem, path, sizeBytes, onProgress = () 
   const contents = await readWholeFragments(reader, onProgress)
   const { track, fragments, patches } = contents
   const { samples, endOffset, sequenceNumber } = fragments[fragments.length - 1]
-  const hasTail = (await skipBoxes(reader, endOffset, PADDING_TYPES)).offset < sizeBytes
+  const hasTail = (await skipBoxes(reader, endOffset, AUXILIARY_TYPES)).offset < sizeBytes
   if (hasTail) await assertOnlyTailFollows(reader, endOffset)
 
   const frameTimes = fragments.flatMap((fragment) => fragment.samples.presentationTimes)
-  if (fragments.some((fragment) => fragment.samples.isReordered)) frameTimes.sort((first, second) => first - second)
+  const isReordered = fragments.some((fragment) => fragment.samples.isReordered)
+  if (isReordered) frameTimes.sort((first, second) => first - second)
   return {
     track,
     frameTimes,
+    isReordered,
     endTime: samples.endTime,
     endOffset: hasTail ? endOffset : sizeBytes,
     sequenceNumber,
@@ -127,4 +132,9 @@ export async function scanMovie ({ fileSystem, path, sizeBytes, onProgress = () 
     patches,
     tail: hasTail ? await readTail(reader, contents) : null
   }
+}
+
+// The time from one frame of a scan to another. The frame after the whole fragments starts where they end.
+export function getFrameIntervalNs ({ track, frameTimes, endTime }, startIndex, endIndex) {
+  return ((frameTimes[endIndex] ?? endTime) - (frameTimes[startIndex] ?? endTime)) / track.timescale * NS_PER_S
 }

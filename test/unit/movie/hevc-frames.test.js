@@ -31,6 +31,10 @@ describe('findCompleteFrames', () => {
     expect(await findFrames([FIRST_SLICE, createUnit(1, 0x80, 0), [0, 0, 0]])).toHaveLength(1)
   })
 
+  test('continues past a frame that the encoder padded with zeros', async () => {
+    expect(await findFrames([createUnit(1, 0x80, 7, 0, 0), FIRST_SLICE, FIRST_SLICE])).toHaveLength(3)
+  })
+
   test('finds nothing in media that starts inside a frame', async () => {
     expect(await findFrames([NEXT_SLICE, FIRST_SLICE])).toEqual([])
   })

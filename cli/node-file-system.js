@@ -1,10 +1,11 @@
 // The fileSystem interface over the synchronous API of `node:fs` or memfs. No call waits for the
-// event loop, so it is deterministic under virtual time.
+// event loop, so it is deterministic under virtual time. Reads follow a symbolic link to a file; changes
+// refuse one, because its target is outside the package.
 
 import { toFileUri } from '#core/sessions/file-uri.js'
 
 export function createNodeFileSystem ({ fs, documentsDirectory }) {
-  const describeStats = (stats) => ({ isDirectory: stats.isDirectory(), sizeBytes: stats.size })
+  const { O_CREAT, O_NOFOLLOW, O_TRUNC, O_WRONLY } = fs.constants
 
   function withDescriptor (path, flags, runOperation) {
     const descriptor = fs.openSync(path, flags)
@@ -16,16 +17,17 @@ export function createNodeFileSystem ({ fs, documentsDirectory }) {
   }
 
   function changeDurably (path, flags, runChange) {
-    withDescriptor(path, flags, (descriptor) => {
+    withDescriptor(path, flags | O_NOFOLLOW, (descriptor) => {
       runChange(descriptor)
       fs.fsyncSync(descriptor)
     })
   }
 
+  // A link has the size of its target and is never a directory, so that no walk follows it.
   function listEntries (path) {
-    return fs.readdirSync(path).flatMap((name) => {
-      const stats = fs.lstatSync(`${path}/${name}`, { throwIfNoEntry: false })
-      return stats ? [{ name, ...describeStats(stats) }] : []
+    return fs.readdirSync(path, { withFileTypes: true }).flatMap((entry) => {
+      const stats = fs.statSync(`${path}/${entry.name}`, { throwIfNoEntry: false })
+      return stats ? [{ name: entry.name, isDirectory: entry.isDirectory(), sizeBytes: stats.size }] : []
     })
   }
 
@@ -48,7 +50,9 @@ export function createNodeFileSystem ({ fs, documentsDirectory }) {
     getFileUri: toFileUri,
 
     async stat (path) {
-      return fs.existsSync(path) ? describeStats(fs.statSync(path)) : null
+      if (!fs.existsSync(path)) return null
+      const stats = fs.statSync(path)
+      return { isDirectory: stats.isDirectory(), sizeBytes: stats.size }
     },
 
     listDirectory: async (path) => listEntries(path),
@@ -63,14 +67,14 @@ export function createNodeFileSystem ({ fs, documentsDirectory }) {
 
     async replaceText (path, text) {
       const temporaryPath = `${path}.tmp`
-      changeDurably(temporaryPath, 'w', (descriptor) => fs.writeFileSync(descriptor, text))
+      changeDurably(temporaryPath, O_WRONLY | O_CREAT | O_TRUNC, (descriptor) => fs.writeFileSync(descriptor, text))
       fs.renameSync(temporaryPath, path)
     },
 
     appendText: async (path, text) => { fs.appendFileSync(path, text) },
 
     async writeBytes (path, offset, bytes) {
-      changeDurably(path, fs.constants.O_WRONLY | fs.constants.O_CREAT, (descriptor) => {
+      changeDurably(path, O_WRONLY | O_CREAT, (descriptor) => {
         let writtenBytes = 0
         while (writtenBytes < bytes.length) {
           writtenBytes += fs.writeSync(descriptor, bytes, writtenBytes, bytes.length - writtenBytes, offset + writtenBytes)
@@ -79,7 +83,7 @@ export function createNodeFileSystem ({ fs, documentsDirectory }) {
     },
 
     async truncate (path, sizeBytes) {
-      changeDurably(path, 'r+', (descriptor) => fs.ftruncateSync(descriptor, sizeBytes))
+      changeDurably(path, O_WRONLY, (descriptor) => fs.ftruncateSync(descriptor, sizeBytes))
     },
 
     async copyFile (sourcePath, destinationPath) {

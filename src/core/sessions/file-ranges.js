@@ -1,5 +1,7 @@
 // File helpers. Copies go in chunks, so that memory does not grow with the file.
 
+import { decodeLatin1 } from '#core/movie/bytes.js'
+
 export const COPY_CHUNK_BYTES = 8 * 1024 * 1024
 
 export async function copyFileRange ({ fileSystem, sourcePath, sourceOffset = 0, destinationPath, destinationOffset = 0, byteCount, onChunk = () => {} }) {
@@ -10,6 +12,12 @@ export async function copyFileRange ({ fileSystem, sourcePath, sourceOffset = 0,
     copiedBytes += bytes.length
     onChunk(bytes.length)
   }
+}
+
+// Returns the last `maxByteCount` bytes of a file as Latin-1 text, or all of a shorter file.
+export async function readTailText (fileSystem, path, sizeBytes, maxByteCount) {
+  const byteCount = Math.min(sizeBytes, maxByteCount)
+  return decodeLatin1(await fileSystem.readBytes(path, sizeBytes - byteCount, byteCount))
 }
 
 // Returns null when no file is at `path`.

@@ -5,7 +5,6 @@ import { format } from 'date-fns/format'
 
 export const SESSIONS_DIRECTORY = 'Sessions'
 export const SESSION_FILE = 'session.json'
-export const STILLS_DIRECTORY = 'stills'
 
 // Inside `<deviceId>/`.
 export const VIDEO_FILE = 'video.mov'
@@ -15,25 +14,18 @@ export const FRAME_INDEX_FILE = 'frames.jsonl'
 export const CLOCK_LOG_FILE = 'clock.jsonl'
 export const CALIBRATION_FILE = 'calibration.json'
 export const POSTER_FILE = 'poster.jpg'
-export const DEPTH_DIRECTORY = 'depth'
-export const MATTE_DIRECTORY = 'matte'
 export const RECOVERY_DIRECTORY = 'recovery'
-
-// Inside `stills/<stillId>/`.
-export const SYNC_FRAME_FILE = 'sync.jpg'
-export const SYNC_DEPTH_FILE = 'depth.exr'
-export const DETAIL_FILE = 'detail.jpg'
 
 export const TRACK_CODECS = { video: 'hevc', depth: 'exr', audio: 'pcm_s16le', matte: 'png' }
 
-const TRACK_FILES = { video: VIDEO_FILE, depth: DEPTH_DIRECTORY, audio: AUDIO_FILE, matte: MATTE_DIRECTORY }
+const TRACK_FILES = { video: VIDEO_FILE, depth: 'depth', audio: AUDIO_FILE, matte: 'matte' }
 const FRAME_NUMBER_DIGITS = 6
 const SESSION_ID_DIGITS = 8
 
 export const getTrackFile = (deviceId, kind) => `${deviceId}/${TRACK_FILES[kind]}`
 export const getImageDirectory = (kind) => TRACK_FILES[kind]
 export const getClockLogFile = (deviceId) => `${deviceId}/${CLOCK_LOG_FILE}`
-export const getStillDirectory = (stillId) => `${STILLS_DIRECTORY}/${stillId}`
+export const getStillDirectory = (stillId) => `stills/${stillId}`
 
 // `kind` is 'depth' or 'matte'. The result is relative to `<deviceId>/`.
 export function getImageFile (kind, frameIndex) {
@@ -43,9 +35,9 @@ export function getImageFile (kind, frameIndex) {
 export function getStillFiles (stillId) {
   const directory = getStillDirectory(stillId)
   return {
-    syncFrameFile: `${directory}/${SYNC_FRAME_FILE}`,
-    syncDepthFile: `${directory}/${SYNC_DEPTH_FILE}`,
-    detailFile: `${directory}/${DETAIL_FILE}`
+    syncFrameFile: `${directory}/sync.jpg`,
+    syncDepthFile: `${directory}/depth.exr`,
+    detailFile: `${directory}/detail.jpg`
   }
 }
 
@@ -55,6 +47,8 @@ export function getPackageName (session) {
   const slug = displayName.normalize('NFKD').replace(/[\u0300-\u036f]/g, '').toLowerCase().match(/[a-z0-9]+/g)?.join('-') ?? 'phone'
   return `${format(new Date(session.startedAtUtc), 'yyyy-MM-dd_HHmmss')}_${slug}_${session.id.slice(0, SESSION_ID_DIGITS)}`
 }
+
+export const getFileName = (path) => path.split('/').pop()
 
 export const isPathSegment = (name) => typeof name === 'string' && !['', '.', '..'].includes(name) && !name.includes('/') && !name.includes('\0')
 

@@ -3,14 +3,13 @@
 
 import { createEmitter } from '#core/common/emitter.js'
 import { createTaskQueue } from '#core/common/task-queue.js'
+import { runInBatches } from '#core/sessions/batches.js'
 import { getErrorMessage } from '#core/sessions/package-error.js'
 import { SESSIONS_DIRECTORY, findUnusedName, getPackageName, isPathSegment } from '#core/sessions/package-layout.js'
 import { createProblemEntry, createSessionEntry, sessionSummarySchema } from '#core/sessions/session-entry.js'
 import { readSession, writeSession } from '#core/sessions/session-file.js'
 import { sessionSchema } from '#core/sessions/session-schema.js'
 import { entryChanged, entryRemoved, listFailed, listLoaded } from '#core/sessions/sessions-slice.js'
-
-const READ_BATCH_SIZE = 32
 
 export function createPackageStore ({ fileSystem, dispatch }) {
   const sessionsDirectory = `${fileSystem.documentsDirectory}/${SESSIONS_DIRECTORY}`
@@ -108,12 +107,10 @@ export function createPackageStore ({ fileSystem, dispatch }) {
       .filter(({ name, isDirectory }) => isDirectory && !name.startsWith('.'))
       .map(({ name }) => name)
     const entries = new Map()
-    for (let start = 0; start < directoryNames.length; start += READ_BATCH_SIZE) {
-      await Promise.all(directoryNames.slice(start, start + READ_BATCH_SIZE).map(async (directoryName) => {
-        const { entry } = await readPackage(directoryName, damagedNames.has(directoryName) ? sessionSchema : sessionSummarySchema)
-        entries.set(directoryName, entry)
-      }))
-    }
+    await runInBatches(directoryNames, async (directoryName) => {
+      const { entry } = await readPackage(directoryName, damagedNames.has(directoryName) ? sessionSchema : sessionSummarySchema)
+      entries.set(directoryName, entry)
+    })
     return entries
   }
 

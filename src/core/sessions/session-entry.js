@@ -7,6 +7,9 @@ import { PackageError, getErrorMessage } from '#core/sessions/package-error.js'
 import { POSTER_FILE, resolvePackageFile } from '#core/sessions/package-layout.js'
 import { sessionSchema } from '#core/sessions/session-schema.js'
 
+// Delete would remove the takes that a user has sorted into such a directory.
+const NESTED_TAKES_NOTE = 'Any takes inside it are listed once you move them back to Sessions in the Files app.'
+
 const listSchema = v.custom(Array.isArray)
 
 export const sessionSummarySchema = v.object({
@@ -47,7 +50,7 @@ export function createProblemEntry (directoryName, error) {
   return {
     directoryName,
     state: error instanceof PackageError ? error.code : 'damaged',
-    problemMessage: getErrorMessage(error),
+    problemMessage: error.code === 'notPackage' ? `${error.message} ${NESTED_TAKES_NOTE}` : getErrorMessage(error),
     name: directoryName,
     sessionId: null,
     deviceId: null,

@@ -49,7 +49,7 @@ export const deviceSchema = v.object({
 })
 
 // For audio, `frameCount` counts samples. For depth and matte, `file` is a directory.
-export const trackSchema = v.object({
+const trackSchema = v.object({
   id: idSchema,
   sessionId: idSchema,
   deviceId: idSchema,

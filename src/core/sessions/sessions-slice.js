@@ -55,8 +55,7 @@ const sessionsSlice = createSlice({
       for (const directoryName of Object.keys(state.operations)) {
         if (!Object.hasOwn(state.entries, directoryName)) delete state.operations[directoryName]
       }
-      // Immer walks every entry of a new value unless that value is frozen.
-      state.entries = Object.freeze(Object.fromEntries(entries.map((entry) => [entry.directoryName, entry])))
+      state.entries = Object.fromEntries(entries.map((entry) => [entry.directoryName, entry]))
     },
     listFailed (state, { payload: errorMessage }) {
       state.status = 'failed'

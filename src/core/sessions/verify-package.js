@@ -2,13 +2,16 @@
 // are stored on their own phones and are not checked.
 
 import { getFileSize } from '#core/sessions/file-ranges.js'
+import { isImageComplete } from '#core/sessions/image-files.js'
 import { PackageError } from '#core/sessions/package-error.js'
-import { SESSION_FILE, getTrackFile, isPackageFile } from '#core/sessions/package-layout.js'
+import { SESSION_FILE, getFileName, getTrackFile, isPackageFile } from '#core/sessions/package-layout.js'
 import { readSession } from '#core/sessions/session-file.js'
 import { FINISHED_STATES } from '#core/sessions/session-schema.js'
 import { verifyRecording } from '#core/sessions/verify-recording.js'
 
 export const MAX_DEFECTS_PER_CODE = 20
+
+const STILL_IMAGE_KINDS = { syncFrameFile: 'photo', syncDepthFile: 'depth', detailFile: 'photo' }
 
 // A lost depth directory has thousands of defects; the rest of each code is given as a count.
 function createDefectList () {
@@ -42,14 +45,20 @@ async function checkTracks ({ session, requireFile, addDefect }, counts) {
   }
 }
 
-async function checkStills ({ session, requireFile, addDefect }) {
-  const files = session.stills
-    .filter(({ deviceId }) => deviceId === session.deviceId)
-    .flatMap(({ syncFrameFile, syncDepthFile, detailFile }) => [syncFrameFile, syncDepthFile, detailFile])
-    .filter((file) => file !== null)
-  for (const file of files) {
-    if (isPackageFile(file)) await requireFile(file)
-    else addDefect('invalidPath', SESSION_FILE, `A still is listed at “${file}”, outside the take’s folder.`)
+async function checkStillFile ({ fileSystem, directory, requireFile, addDefect }, file, kind) {
+  if (!isPackageFile(file)) return addDefect('invalidPath', SESSION_FILE, `A still is listed at “${file}”, outside the take’s folder.`)
+  const sizeBytes = await requireFile(file)
+  if (sizeBytes !== null && !await isImageComplete({ fileSystem, kind, path: `${directory}/${file}`, sizeBytes })) {
+    addDefect('damagedImage', file, `${getFileName(file)} is cut off or damaged.`)
+  }
+}
+
+async function checkStills (context) {
+  const { stills, deviceId } = context.session
+  for (const still of stills.filter((still) => still.deviceId === deviceId)) {
+    for (const [field, kind] of Object.entries(STILL_IMAGE_KINDS)) {
+      if (still[field] !== null) await checkStillFile(context, still[field], kind)
+    }
   }
 }
 
@@ -67,7 +76,7 @@ export async function verifyPackage ({ fileSystem, directory, onProgress = () =>
   // Returns the size of `file`, or null after reporting it.
   async function requireFile (file) {
     const sizeBytes = await getFileSize(fileSystem, `${directory}/${file}`)
-    if (!sizeBytes) addDefect('missingFile', file, `${file.split('/').pop()} is ${sizeBytes === null ? 'missing' : 'empty'}.`)
+    if (!sizeBytes) addDefect('missingFile', file, `${getFileName(file)} is ${sizeBytes === null ? 'missing' : 'empty'}.`)
     return sizeBytes || null
   }
 

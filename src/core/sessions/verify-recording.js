@@ -3,10 +3,11 @@
 
 import { MovieError } from '#core/movie/boxes.js'
 import { areBytesEqual } from '#core/movie/bytes.js'
-import { scanMovie } from '#core/movie/scan-movie.js'
+import { getFrameIntervalNs, scanMovie } from '#core/movie/scan-movie.js'
+import { runInBatches } from '#core/sessions/batches.js'
 import { getFileSize } from '#core/sessions/file-ranges.js'
 import { scanFrameIndex } from '#core/sessions/frame-index.js'
-import { IMAGE_FLAGS, IMAGE_KINDS, isImageComplete, listImages } from '#core/sessions/image-files.js'
+import { IMAGE_FLAGS, IMAGE_KINDS, isImageComplete, listImageSizes } from '#core/sessions/image-files.js'
 import { CALIBRATION_FILE, FRAME_INDEX_FILE, getImageFile, getTrackFile } from '#core/sessions/package-layout.js'
 import { WAV_HEADER_BYTES, encodeWavHeader, getWavSampleCount } from '#core/sessions/wav-header.js'
 
@@ -17,7 +18,7 @@ function reportProgress ({ onProgress }, stage, fraction) {
   onProgress(start + (end - start) * fraction)
 }
 
-// Returns the movie's frame count, or null when it cannot be read.
+// Returns the movie's scan, or null when it cannot be read.
 async function checkMovie (context) {
   const { fileSystem, directory, session, requireFile, addDefect } = context
   const file = getTrackFile(session.deviceId, 'video')
@@ -26,7 +27,7 @@ async function checkMovie (context) {
   try {
     const scan = await scanMovie({ fileSystem, path: `${directory}/${file}`, sizeBytes, onProgress: (fraction) => reportProgress(context, 'movie', fraction) })
     if (!scan.isIntact) addDefect('movieUnfinished', file, `The video is cut off or damaged after frame ${scan.frameTimes.length}.`)
-    return scan.frameTimes.length
+    return scan
   } catch (error) {
     if (!(error instanceof MovieError)) throw error
     addDefect('movieUnreadable', file, `The video cannot be read: ${error.message}.`)
@@ -34,8 +35,15 @@ async function checkMovie (context) {
   }
 }
 
+// Whether the time between two consecutive lines differs from that between their frames in the movie.
+function isIntervalMismatched (scan, previousFrame, frame, periodNs) {
+  if (scan === null || scan.isReordered || frame.index !== previousFrame?.index + 1 || frame.index >= scan.frameTimes.length) return false
+  if (frame.hostTimeNs === null || previousFrame.hostTimeNs === null) return false
+  return Math.abs(frame.hostTimeNs - previousFrame.hostTimeNs - getFrameIntervalNs(scan, previousFrame.index, frame.index)) > periodNs / 2
+}
+
 // Returns the line count and, for each image kind, the frames flagged with it. Null without an index.
-async function checkIndex (context) {
+async function checkIndex (context, scan) {
   const { fileSystem, directory, session, requireFile, addDefect } = context
   const file = `${session.deviceId}/${FRAME_INDEX_FILE}`
   const sizeBytes = await requireFile(file)
@@ -43,16 +51,19 @@ async function checkIndex (context) {
   const flaggedIndexes = { depth: new Set(), matte: new Set() }
   let lineCount = 0
   let expectedIndex = 0
-  let previousTimeNs = -Infinity
+  let previousFrame = null
 
   function onLine ({ frame, lineNumber }) {
     if (frame === null) {
       addDefect('damagedLine', file, `Line ${lineNumber} of the frame index is damaged.`)
     } else {
       if (frame.index !== expectedIndex) addDefect('indexOrder', file, `Line ${lineNumber} is for frame ${frame.index}, but frame ${expectedIndex} was expected.`)
-      if (frame.rigTimeNs <= previousTimeNs) addDefect('timeOrder', file, `The time on line ${lineNumber} is not later than the one before it.`)
+      if (frame.rigTimeNs <= previousFrame?.rigTimeNs) addDefect('timeOrder', file, `The time on line ${lineNumber} is not later than the one before it.`)
+      if (isIntervalMismatched(scan, previousFrame, frame, session.frameGrid.periodNs)) {
+        addDefect('sampleTimeMismatch', file, `The time on line ${lineNumber} is not that of frame ${frame.index} in the video.`)
+      }
       for (const kind of IMAGE_KINDS) if (frame[IMAGE_FLAGS[kind]]) flaggedIndexes[kind].add(frame.index)
-      previousTimeNs = frame.rigTimeNs
+      previousFrame = frame
     }
     expectedIndex = (frame?.index ?? expectedIndex) + 1
     lineCount++
@@ -66,17 +77,17 @@ async function checkIndex (context) {
 async function checkImages (context, kind, flaggedIndexes) {
   const { fileSystem, directory, session, addDefect } = context
   const getFile = (index) => `${session.deviceId}/${getImageFile(kind, index)}`
-  const { sizesByIndex } = await listImages(fileSystem, `${directory}/${session.deviceId}`, kind)
+  const sizesByIndex = await listImageSizes(fileSystem, `${directory}/${session.deviceId}`, kind)
   for (const index of flaggedIndexes ?? []) {
     if (!sizesByIndex.has(index)) addDefect('missingImage', getFile(index), `The ${kind} of frame ${index} is missing.`)
   }
   let checkedCount = 0
-  for (const [index, sizeBytes] of sizesByIndex) {
+  await runInBatches([...sizesByIndex], async ([index, sizeBytes]) => {
     const file = getFile(index)
     if (flaggedIndexes?.has(index) === false) addDefect('unlistedImage', file, `The frame index does not list the ${kind} of frame ${index}.`)
     else if (!await isImageComplete({ fileSystem, kind, path: `${directory}/${file}`, sizeBytes })) addDefect('damagedImage', file, `The ${kind} of frame ${index} is cut off or damaged.`)
     reportProgress(context, kind, ++checkedCount / sizesByIndex.size)
-  }
+  })
   return sizesByIndex.size
 }
 
@@ -105,14 +116,15 @@ async function checkCalibration ({ fileSystem, directory, session, requireFile, 
 
 // Returns what each kind of track holds: a count, or null when its file cannot be read.
 export async function verifyRecording (context) {
-  const video = await checkMovie(context)
-  const index = await checkIndex(context)
-  if (video !== null && index !== null && video !== index.lineCount) {
-    context.addDefect('frameCountMismatch', index.file, `The video has ${video} frames, but the frame index has ${index.lineCount} lines.`)
+  const scan = await checkMovie(context)
+  const index = await checkIndex(context, scan)
+  const frameCount = scan?.frameTimes.length ?? null
+  if (scan !== null && index !== null && frameCount !== index.lineCount) {
+    context.addDefect('frameCountMismatch', index.file, `The video has ${frameCount} frames, but the frame index has ${index.lineCount} lines.`)
   }
   await checkCalibration(context)
   return {
-    video,
+    video: frameCount,
     audio: await checkAudio(context),
     depth: await checkImages(context, 'depth', index?.flaggedIndexes.depth),
     matte: await checkImages(context, 'matte', index?.flaggedIndexes.matte)

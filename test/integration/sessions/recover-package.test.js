@@ -36,6 +36,11 @@ describe('session.json', () => {
     expect(sizeBytes).toBe(sizeBeforeSave + Object.values(otherFiles).join('').length)
   })
 
+  test('reports no time for a first frame that no line measured', async () => {
+    fixture.removeFile('frames.jsonl')
+    expect((await fixture.recover()).syncReport[0]).toMatchObject({ deviceId, firstRigTimeNs: null, firstRigFrameIndex: null, lastRigFrameIndex: null })
+  })
+
   test('keeps the entries of other devices', async () => {
     const session = await fixture.recover()
     expect(session.tracks).toContainEqual(FORMAT_1_SESSION.tracks[1])
@@ -139,6 +144,12 @@ describe.each([['depth/000038.exr', 'hasDepth'], ['matte/000038.png', 'hasMatte'
     await fixture.recover()
     expect([fixture.hasFile(file), fixture.hasFile(`recovery/${file.replace('/', '.')}`)]).toEqual([false, true])
   })
+})
+
+test('a file that a user saved beside a depth frame stays', async () => {
+  fixture.writeFile('depth/000003.exr.xmp', 'notes')
+  await fixture.recover()
+  expect(fixture.hasFile('depth/000003.exr.xmp')).toBe(true)
 })
 
 describe('audio', () => {

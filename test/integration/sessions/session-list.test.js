@@ -59,6 +59,12 @@ describe('the list', () => {
     expect(app.getEntries()).toMatchObject([{ directoryName: 'constructor', state: 'notPackage' }])
   })
 
+  test('says how to get back a take that was moved into a subdirectory', async () => {
+    writeSession('Day 1/take')
+    await app.library.initialize()
+    expect(app.getEntry('Day 1').problemMessage).toContain('move them back to Sessions')
+  })
+
   test('marks the copy of a package as the duplicate, not the original', async () => {
     writeSession('0 copy')
     writeSession(FORMAT_1_SESSION.path)

@@ -1,5 +1,7 @@
+import { getStillFiles } from '#core/sessions/package-layout.js'
 import { MAX_DEFECTS_PER_CODE, verifyPackage } from '#core/sessions/verify-package.js'
-import { FORMAT_1_SESSION, createPackageFixture, toJsonLines } from '#test/support/package-fixture.js'
+import { readClip } from '#dev/simulate/read-clip.js'
+import { FORMAT_1_SESSION, createFrames, createPackageFixture, createRange, toJsonLines } from '#test/support/package-fixture.js'
 
 const { deviceId } = FORMAT_1_SESSION
 const ownStill = { ...FORMAT_1_SESSION.stills[0], deviceId }
@@ -28,6 +30,7 @@ test.each([
   ['frameCountMismatch', 'frames.jsonl', () => writeFrames(fixture.frames.slice(0, -1))],
   ['damagedLine', 'frames.jsonl', () => fixture.truncateFile('frames.jsonl', -10)],
   ['timeOrder', 'frames.jsonl', () => changeFrame(7, { rigTimeNs: fixture.frames[6].rigTimeNs })],
+  ['sampleTimeMismatch', 'frames.jsonl', () => writeFrames(createFrames(createRange(26).filter((gridIndex) => gridIndex !== 7)))],
   ['indexOrder', 'frames.jsonl', () => changeFrame(7, { index: 9 })],
   ['missingImage', 'depth/000004.exr', () => fixture.removeFile('depth/000004.exr')],
   ['damagedImage', 'depth/000004.exr', () => fixture.truncateFile('depth/000004.exr', -1)],
@@ -54,6 +57,17 @@ test.each([
 test('names a missing still of this phone', async () => {
   fixture.updateSession({ stills: [ownStill] })
   expect(await fixture.listDefects()).toEqual([{ code: 'missingFile', file: ownStill.syncFrameFile, message: 'sync.jpg is missing.' }])
+})
+
+test.each(['syncFrameFile', 'syncDepthFile', 'detailFile'])('names a still whose %s is cut off', async (field) => {
+  const clip = await readClip()
+  const files = getStillFiles(ownStill.id)
+  fixture.updateSession({ stills: [{ ...ownStill, ...files }] })
+  fixture.writeFile(`../${files.syncFrameFile}`, clip.syncFrames[0])
+  fixture.writeFile(`../${files.syncDepthFile}`, clip.depthFrames[0])
+  fixture.writeFile(`../${files.detailFile}`, clip.detailShot)
+  fixture.truncateFile(`../${files[field]}`, -100)
+  expect(await fixture.listDefects()).toEqual([{ code: 'damagedImage', file: files[field], message: expect.any(String) }])
 })
 
 test('a stills session needs no recording', async () => {

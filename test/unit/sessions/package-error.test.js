@@ -7,6 +7,7 @@ test.each([
   [{ message: 'Le volume est plein. (NSCocoaErrorDomain 640)' }, 'not enough free space'],
   [{ code: 'NSCocoaErrorDomain:642', message: '' }, 'read-only'],
   [{ message: 'writeFileRange failed: File too large' }, 'exFAT'],
+  [{ code: 'ELOOP', message: 'open' }, 'symbolic link'],
   [{ code: 'EIO', message: 'i/o error' }, 'Try again. (i/o error)']
 ])('%j reads as "%s"', (error, expectedText) => {
   expect(getErrorMessage(error)).toContain(expectedText)

@@ -3,40 +3,16 @@
 
 import { NS_PER_S } from '#core/common/units.js'
 import { MovieError } from '#core/movie/boxes.js'
-import { decodeLatin1 } from '#core/movie/bytes.js'
 import { planMovieRepair } from '#core/movie/repair-movie.js'
 import { scanMovie } from '#core/movie/scan-movie.js'
-import { getFileSize } from '#core/sessions/file-ranges.js'
-import { isImageComplete, listImages } from '#core/sessions/image-files.js'
-import {
-  AUDIO_FILE, AUDIO_INDEX_FILE, CLOCK_LOG_FILE, FRAME_INDEX_FILE, VIDEO_FILE, getImageDirectory, getImageFile
-} from '#core/sessions/package-layout.js'
+import { getFileSize, readTailText } from '#core/sessions/file-ranges.js'
+import { AUDIO_FILE, AUDIO_INDEX_FILE, CLOCK_LOG_FILE, FRAME_INDEX_FILE, VIDEO_FILE } from '#core/sessions/package-layout.js'
+import { inspectImages, planImageChanges } from '#core/sessions/recovery/reconcile-images.js'
 import { reconcileIndex } from '#core/sessions/recovery/reconcile-index.js'
 import { WAV_HEADER_BYTES, WAV_SAMPLE_BYTES, encodeWavHeader, getWavSampleCount } from '#core/sessions/wav-header.js'
 
-// A power loss can tear what was written in about the last 30 s. Older files are only checked for size 0.
-const INSPECTED_IMAGE_COUNT = 2000
 const LOG_TAIL_BYTES = 256 * 1024
 const NO_BYTES = new Uint8Array(0)
-
-async function inspectImages (fileSystem, deviceDirectory, kind) {
-  const { sizesByIndex, temporaryNames } = await listImages(fileSystem, deviceDirectory, kind)
-  const indexes = [...sizesByIndex.keys()].sort((first, second) => first - second)
-  const completeIndexes = new Set(indexes.filter((index) => sizesByIndex.get(index) > 0))
-  for (const index of indexes.slice(-INSPECTED_IMAGE_COUNT)) {
-    const path = `${deviceDirectory}/${getImageFile(kind, index)}`
-    if (!await isImageComplete({ fileSystem, kind, path, sizeBytes: sizesByIndex.get(index) })) completeIndexes.delete(index)
-  }
-  return { kind, indexes, completeIndexes, temporaryNames }
-}
-
-function divideImages ({ kind, indexes, completeIndexes, temporaryNames }, frameCount) {
-  const removedIndexes = indexes.filter((index) => index >= frameCount || !completeIndexes.has(index))
-  return {
-    keptCount: indexes.length - removedIndexes.length,
-    removedFiles: [...removedIndexes.map((index) => getImageFile(kind, index)), ...temporaryNames.map((name) => `${getImageDirectory(kind)}/${name}`)]
-  }
-}
 
 // A sample's time is its host time minus the first frame's. The last frame lasts one period.
 function getTailEndTimes ({ firstFrame, tailFrames }, { track, frameTimes }, periodNs) {
@@ -54,12 +30,18 @@ async function planLogEdits (fileSystem, deviceDirectory, file) {
   const path = `${deviceDirectory}/${file}`
   const sizeBytes = await getFileSize(fileSystem, path)
   if (sizeBytes === null) return []
-  const tailOffset = Math.max(0, sizeBytes - LOG_TAIL_BYTES)
-  const tailText = decodeLatin1(await fileSystem.readBytes(path, tailOffset, sizeBytes - tailOffset))
-  return [{ file, keptBytes: tailOffset + tailText.lastIndexOf('\n') + 1, patches: [], appendedBytes: NO_BYTES }]
+  const tailText = await readTailText(fileSystem, path, sizeBytes, LOG_TAIL_BYTES)
+  return [{ file, keptBytes: sizeBytes - tailText.length + tailText.lastIndexOf('\n') + 1, patches: [], appendedBytes: NO_BYTES }]
 }
 
-// Returns `{ edits, removedFiles, summary }`, with paths relative to `deviceDirectory`.
+// Without any measured line the times are assumed, so the sync report does not get them.
+function getFrameFigures ({ firstFrame, lastFrame, droppedFrameCount }) {
+  const getRigFrameIndex = ({ rigFrameIndex }) => Number.isFinite(rigFrameIndex) ? rigFrameIndex : null
+  const timeFigures = { firstRigTimeNs: firstFrame.rigTimeNs, firstRigFrameIndex: getRigFrameIndex(firstFrame), lastRigFrameIndex: getRigFrameIndex(lastFrame) }
+  return { ...firstFrame.hostTimeNs === null ? {} : timeFigures, droppedFrameCount: Math.min(droppedFrameCount, Number.MAX_SAFE_INTEGER) }
+}
+
+// Returns `{ edits, removedFiles, renames, summary }`, with paths relative to `deviceDirectory`.
 // Rejects with a MovieError when no frame can be kept.
 export async function planRecovery ({ fileSystem, deviceDirectory, session, onProgress }) {
   const moviePath = `${deviceDirectory}/${VIDEO_FILE}`
@@ -69,7 +51,7 @@ export async function planRecovery ({ fileSystem, deviceDirectory, session, onPr
 
   const depthImages = await inspectImages(fileSystem, deviceDirectory, 'depth')
   const matteImages = await inspectImages(fileSystem, deviceDirectory, 'matte')
-  const index = await reconcileIndex({
+  const reconciledIndex = await reconcileIndex({
     fileSystem,
     path: indexPath,
     sizeBytes: await getFileSize(fileSystem, indexPath) ?? 0,
@@ -79,41 +61,36 @@ export async function planRecovery ({ fileSystem, deviceDirectory, session, onPr
     matteIndexes: matteImages.completeIndexes,
     onProgress: (fraction) => onProgress((1 + fraction) / 2)
   })
-  const { frameCount, firstFrame, lastFrame } = index
+  const { frameCount, lastFrame } = reconciledIndex
   if (frameCount === 0) throw new MovieError('no complete frame')
 
   const { periodNs } = session.frameGrid
-  const movieEdit = planMovieRepair(scan, getTailEndTimes(index, scan, periodNs))
-  const depth = divideImages(depthImages, frameCount)
-  const matte = divideImages(matteImages, frameCount)
+  const movieEdit = planMovieRepair(scan, getTailEndTimes(reconciledIndex, scan, periodNs))
+  const depth = planImageChanges(depthImages, reconciledIndex)
+  const matte = planImageChanges(matteImages, reconciledIndex)
   const removedFiles = [...depth.removedFiles, ...matte.removedFiles]
   const audioBytes = await getFileSize(fileSystem, `${deviceDirectory}/${AUDIO_FILE}`)
   const audioSampleCount = getWavSampleCount(audioBytes ?? 0)
-  const getRigFrameIndex = ({ rigFrameIndex }) => Number.isFinite(rigFrameIndex) ? rigFrameIndex : null
 
   return {
     edits: [
       { file: VIDEO_FILE, ...movieEdit },
-      { file: FRAME_INDEX_FILE, ...index.edit },
+      { file: FRAME_INDEX_FILE, ...reconciledIndex.edit },
       ...audioBytes === null ? [] : [planAudioEdit(audioSampleCount)],
       ...await planLogEdits(fileSystem, deviceDirectory, AUDIO_INDEX_FILE),
       ...await planLogEdits(fileSystem, deviceDirectory, CLOCK_LOG_FILE)
     ],
     removedFiles,
+    renames: [...depth.renames, ...matte.renames],
     summary: {
       trackCounts: { video: frameCount, depth: depth.keptCount, matte: matte.keptCount, audio: audioSampleCount },
       endRigTimeNs: Math.round(lastFrame.rigTimeNs + periodNs),
-      frameFigures: {
-        firstRigTimeNs: firstFrame.rigTimeNs,
-        firstRigFrameIndex: getRigFrameIndex(firstFrame),
-        lastRigFrameIndex: getRigFrameIndex(lastFrame),
-        droppedFrameCount: Math.min(index.droppedFrameCount, Number.MAX_SAFE_INTEGER)
-      },
+      frameFigures: getFrameFigures(reconciledIndex),
       recovery: {
         frameCount,
-        salvagedFrameCount: index.tailFrames.length,
-        rebuiltLineCount: index.rebuiltLineCount,
-        removedLineCount: index.removedLineCount,
+        salvagedFrameCount: reconciledIndex.tailFrames.length,
+        rebuiltLineCount: reconciledIndex.rebuiltLineCount,
+        removedLineCount: reconciledIndex.removedLineCount,
         removedImageCount: removedFiles.length,
         removedMovieBytes: movieBytes - movieEdit.keptBytes
       }

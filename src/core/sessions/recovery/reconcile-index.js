@@ -1,15 +1,16 @@
 // Makes frames.jsonl describe exactly the frames of the recovered movie. Every frame of a whole fragment
 // gets a line, rebuilt from the movie's sample times if need be. A frame of the unfinished fragment is
-// kept only with its own line. The file is rewritten from its first change on.
+// kept only with its own line. The line of a frame that the encoder dropped is removed, and the lines after
+// it are renumbered. The file is rewritten from its first change on.
 
-import { NS_PER_S } from '#core/common/units.js'
 import { encodeLatin1 } from '#core/movie/bytes.js'
+import { getFrameIntervalNs } from '#core/movie/scan-movie.js'
 import { getDroppedFrameCount, scanFrameIndex } from '#core/sessions/frame-index.js'
 import { PackageError } from '#core/sessions/package-error.js'
 
 // `anchor` is a frame whose times are known, and `previousFrame` is the one before `index`, or null.
-function rebuildFrame ({ index, anchor, previousFrame, getMovieTimeNs, periodNs }) {
-  const elapsedNs = getMovieTimeNs(index) - getMovieTimeNs(anchor.index)
+function rebuildFrame ({ index, anchor, previousFrame, scan, periodNs }) {
+  const elapsedNs = getFrameIntervalNs(scan, anchor.index, index)
   const rigTimeNs = Math.round(anchor.rigTimeNs + elapsedNs)
   const rigFrameIndex = (anchor.rigFrameIndex ?? 0) + Math.round(elapsedNs / periodNs)
   return {
@@ -41,24 +42,28 @@ function getSessionAnchor (session) {
 const countRecords = (text) => text.replaceAll('\0', '').split('"rigTimeNs"').length - 1
 
 // `scan` is from scanMovie. `depthIndexes` and `matteIndexes` are the frames that have a complete file.
-// Returns the file's edit, the frames that matter to the movie and to session.json, and counts.
+// Returns the file's edit, the frames that matter to the movie and to session.json, counts, and
+// `unencodedIndexes`: the original indexes of the frames that the encoder dropped.
 export async function reconcileIndex ({ fileSystem, path, sizeBytes, session, scan, depthIndexes, matteIndexes, onProgress }) {
   const wholeFrameCount = scan.frameTimes.length
   const maxFrameCount = wholeFrameCount + (scan.tail?.frames.length ?? 0)
   const { periodNs } = session.frameGrid
-  const getMovieTimeNs = (index) => (scan.frameTimes[index] ?? scan.endTime) / scan.track.timescale * NS_PER_S
 
   const result = { frameCount: 0, droppedFrameCount: 0, rebuiltLineCount: 0, removedLineCount: 0, firstFrame: null, lastFrame: null, tailFrames: [] }
   const rewrittenLines = []
+  const unencodedIndexes = []
   let keptBytes = null
   let anchor = null
   let unreadRecordCount = 0
+  // Dropped frames that were counted on removed lines, and that the next line counts instead.
+  let carriedDropCount = 0
 
   // `line` is the frame's line in the file, or null for a rebuilt frame.
   function addFrame (frame, line) {
-    const hasDepth = depthIndexes.has(frame.index)
-    const hasMatte = matteIndexes.has(frame.index)
-    const isTextValid = line !== null && frame.hasDepth === hasDepth && frame.hasMatte === hasMatte
+    const originalIndex = frame.index + unencodedIndexes.length
+    const hasDepth = depthIndexes.has(originalIndex)
+    const hasMatte = matteIndexes.has(originalIndex)
+    const isTextValid = frame === line?.frame && frame.hasDepth === hasDepth && frame.hasMatte === hasMatte
     if (line !== null && !(isTextValid && line.isTerminated)) keptBytes ??= line.offset
     if (keptBytes !== null) rewrittenLines.push(isTextValid && line.offset > 0 ? line.text : JSON.stringify({ ...frame, hasDepth, hasMatte }))
 
@@ -68,12 +73,13 @@ export async function reconcileIndex ({ fileSystem, path, sizeBytes, session, sc
     result.firstFrame ??= frame
     result.lastFrame = frame
     result.frameCount++
+    carriedDropCount = 0
   }
 
   function rebuildFramesBefore (endIndex, offset) {
     while (result.frameCount < endIndex) {
       keptBytes ??= offset
-      addFrame(rebuildFrame({ index: result.frameCount, anchor, previousFrame: result.lastFrame, getMovieTimeNs, periodNs }), null)
+      addFrame(rebuildFrame({ index: result.frameCount, anchor, previousFrame: result.lastFrame, scan, periodNs }), null)
     }
   }
 
@@ -83,20 +89,41 @@ export async function reconcileIndex ({ fileSystem, path, sizeBytes, session, sc
     if (frame.index >= wholeFrameCount && ![frame, result.firstFrame ?? frame].every(({ hostTimeNs }) => Number.isFinite(hostTimeNs))) return false
     if (frame.index === result.frameCount) return anchor === null || frame.rigTimeNs > anchor.rigTimeNs
     if (frame.index > wholeFrameCount) return false
-    return anchor === null || frame.rigTimeNs > anchor.rigTimeNs + getMovieTimeNs(frame.index - 1) - getMovieTimeNs(anchor.index)
+    return anchor === null || frame.rigTimeNs > anchor.rigTimeNs + getFrameIntervalNs(scan, anchor.index, frame.index - 1)
+  }
+
+  // By both of its clocks, a usable `frame` is earlier than the movie's frame at its index.
+  function isUnencoded (frame) {
+    if (anchor === null || scan.isReordered || frame.index !== result.frameCount || frame.index > wholeFrameCount) return false
+    const lineIntervalNs = Math.max(frame.rigTimeNs - anchor.rigTimeNs, frame.hostTimeNs - anchor.hostTimeNs)
+    return getFrameIntervalNs(scan, anchor.index, frame.index) - lineIntervalNs > periodNs / 2
+  }
+
+  function renumberFrame (frame) {
+    if (frame === null || unencodedIndexes.length === 0) return frame
+    return { ...frame, index: frame.index - unencodedIndexes.length, droppedFrameCount: getDroppedFrameCount(frame) + carriedDropCount }
+  }
+
+  function removeLine (line) {
+    keptBytes ??= line.offset
+    result.removedLineCount++
+    if (anchor === null && line.frame === null) unreadRecordCount += countRecords(line.text)
   }
 
   function onLine (line) {
-    if (!isUsable(line.frame)) {
-      keptBytes ??= line.offset
-      result.removedLineCount++
-      if (anchor === null && line.frame === null) unreadRecordCount += countRecords(line.text)
-      return
+    const frame = renumberFrame(line.frame)
+    if (!isUsable(frame)) {
+      removeLine(line)
+    } else if (isUnencoded(frame)) {
+      removeLine(line)
+      unencodedIndexes.push(line.frame.index)
+      carriedDropCount = getDroppedFrameCount(frame) + 1
+    } else {
+      anchor ??= frame
+      rebuildFramesBefore(frame.index, line.offset)
+      addFrame(frame, line)
+      anchor = frame
     }
-    anchor ??= line.frame
-    rebuildFramesBefore(line.frame.index, line.offset)
-    addFrame(line.frame, line)
-    anchor = line.frame
   }
 
   const terminatedBytes = await scanFrameIndex({ fileSystem, path, sizeBytes, onLine, onProgress })
@@ -107,5 +134,5 @@ export async function reconcileIndex ({ fileSystem, path, sizeBytes, session, sc
   rebuildFramesBefore(wholeFrameCount, terminatedBytes)
 
   const appendedText = rewrittenLines.length > 0 ? `${rewrittenLines.join('\n')}\n` : ''
-  return { ...result, edit: { keptBytes: keptBytes ?? terminatedBytes, patches: [], appendedBytes: encodeLatin1(appendedText) } }
+  return { ...result, unencodedIndexes, edit: { keptBytes: keptBytes ?? terminatedBytes, patches: [], appendedBytes: encodeLatin1(appendedText) } }
 }

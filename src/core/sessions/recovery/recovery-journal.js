@@ -26,10 +26,11 @@ const journalSchema = v.object({
 // Paths are relative to `deviceDirectory`.
 export function createRecoveryJournal (fileSystem, deviceDirectory) {
   const getPath = (file) => `${deviceDirectory}/${file}`
+  const hasFile = async (file) => await getFileSize(fileSystem, getPath(file)) !== null
 
   // Returns the journal of an attempt that did not finish, or null.
   async function readCommitted () {
-    if (await getFileSize(fileSystem, getPath(JOURNAL_FILE)) === null) return null
+    if (!await hasFile(JOURNAL_FILE)) return null
     const text = await fileSystem.readText(getPath(JOURNAL_FILE))
     try {
       return v.parse(journalSchema, JSON.parse(text))
@@ -83,7 +84,7 @@ export function createRecoveryJournal (fileSystem, deviceDirectory) {
   }
 
   // Returns the committed journal, or null when `plan` changes no file.
-  async function commit ({ edits, removedFiles, summary }) {
+  async function commit ({ edits, removedFiles, renames, summary }) {
     const changes = await selectChanges(edits)
     if (changes.length === 0 && removedFiles.length === 0) return null
 
@@ -92,13 +93,15 @@ export function createRecoveryJournal (fileSystem, deviceDirectory) {
     await fileSystem.makeDirectory(getPath(PENDING_DIRECTORY))
     for (const change of changes) await stageChange(journal, change)
     for (const file of removedFiles) await addMove(journal, file, file.replace('/', '.'))
+    journal.moves = [...journal.moves, ...renames]
     await fileSystem.replaceText(getPath(JOURNAL_FILE), JSON.stringify(journal))
     return journal
   }
 
   async function replay ({ moves, truncations, writes }) {
     for (const { sourceFile, destinationFile } of moves) {
-      if (await fileSystem.stat(getPath(sourceFile)) !== null) await fileSystem.move(getPath(sourceFile), getPath(destinationFile))
+      // A later rename can reuse the name of this source, so its presence alone does not show that this move is due.
+      if (await hasFile(sourceFile) && !await hasFile(destinationFile)) await fileSystem.move(getPath(sourceFile), getPath(destinationFile))
     }
     for (const { file, sizeBytes } of truncations) await fileSystem.truncate(getPath(file), sizeBytes)
     for (const { file, offset, sourceFile, byteCount } of writes) {

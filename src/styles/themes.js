@@ -2,15 +2,15 @@
 
 import { PALETTE } from '#styles/palette.js'
 
-const withOpacity = (hexColor, opacity) => hexColor + Math.round(opacity * 255).toString(16).padStart(2, '0')
+const applyOpacity = (hexColor, opacity) => hexColor + Math.round(opacity * 255).toString(16).padStart(2, '0')
 
 export const LIGHT_THEME = {
   name: 'light',
   surface: PALETTE.paper50,
   surfaceSunken: PALETTE.paper200,
-  surfacePressed: withOpacity(PALETTE.ink800, 0.08),
-  surfaceOverlay: withOpacity(PALETTE.paper50, 0.88),
-  backdrop: withOpacity(PALETTE.ink950, 0.56),
+  surfacePressed: applyOpacity(PALETTE.ink800, 0.08),
+  surfaceOverlay: applyOpacity(PALETTE.paper50, 0.88),
+  backdrop: applyOpacity(PALETTE.ink950, 0.56),
   text: PALETTE.ink800,
   textSecondary: PALETTE.grey600,
   border: PALETTE.paper300,
@@ -18,7 +18,7 @@ export const LIGHT_THEME = {
   accent: PALETTE.vermilion,
   onAccent: PALETTE.white,
   success: PALETTE.green,
-  successTint: withOpacity(PALETTE.green, 0.16),
+  successTint: applyOpacity(PALETTE.green, 0.16),
   warning: PALETTE.amber,
   error: PALETTE.red
 }
@@ -27,9 +27,9 @@ export const DARK_THEME = {
   name: 'dark',
   surface: PALETTE.ink950,
   surfaceSunken: PALETTE.ink900,
-  surfacePressed: withOpacity(PALETTE.paper100, 0.14),
-  surfaceOverlay: withOpacity(PALETTE.ink950, 0.82),
-  backdrop: withOpacity(PALETTE.ink950, 0.72),
+  surfacePressed: applyOpacity(PALETTE.paper100, 0.14),
+  surfaceOverlay: applyOpacity(PALETTE.ink950, 0.82),
+  backdrop: applyOpacity(PALETTE.ink950, 0.72),
   text: PALETTE.paper100,
   textSecondary: PALETTE.grey400,
   border: PALETTE.grey700,
@@ -37,7 +37,7 @@ export const DARK_THEME = {
   accent: PALETTE.vermilionBright,
   onAccent: PALETTE.ink950,
   success: PALETTE.greenBright,
-  successTint: withOpacity(PALETTE.greenBright, 0.16),
+  successTint: applyOpacity(PALETTE.greenBright, 0.16),
   warning: PALETTE.amberBright,
   error: PALETTE.redBright
 }

@@ -1,3 +1,6 @@
+import { fireEvent } from '@testing-library/react-native'
+
+import { readoutsUpdated } from '#core/common/readouts.js'
 import { BYTES_PER_GB } from '#core/common/units.js'
 import { openSolo, pressRecord, readSinglePackage, rotateToLandscape } from '#test/support/capture-flows.js'
 import { createAppWorld } from '#test/support/render-app.jsx'
@@ -96,4 +99,12 @@ describe('leaving during a take', () => {
     await phone.findByText('Take 1 saved')
     expect(phone.screen.queryByText('Stop the take?')).toBeNull()
   })
+})
+
+test('the frame has the shape of a 16:9 format, and keeps it while the camera restarts', async () => {
+  const publishApplied = (applied) => world.perform(() => phone.store.dispatch(readoutsUpdated({ camera: { applied } })))
+  await world.perform(() => fireEvent(phone.screen.getByTestId('preview-frame'), 'layout', { nativeEvent: { layout: { width: 393, height: 480 } } }))
+  await publishApplied({ ...phone.getState().camera.applied, width: 1920, height: 1080 })
+  await publishApplied(null)
+  expect(phone.screen.getByTestId('preview-frame')).toHaveStyle({ width: 270, height: 480 })
 })

@@ -8,6 +8,11 @@ test('the scale grows to hold a value with its bound', () => {
   expect(createChartScale(SYNC_METRICS.offset, [{ clockOffsetUs: -900, offsetBoundUs: 1200 }])).toMatchObject({ minUs: -5000, maxUs: 5000 })
 })
 
+test('a very wide bound runs off the plot and leaves the scale unchanged', () => {
+  const scale = createChartScale(SYNC_METRICS.offset, [{ clockOffsetUs: 33, offsetBoundUs: 350000 }])
+  expect([scale.maxUs, scale.getPosition(350033)]).toEqual([500, 1])
+})
+
 test('the jitter scale starts at zero', () => {
   expect(createChartScale(SYNC_METRICS.jitter, [{ jitterUs: 212 }]).getPosition(0)).toBe(0)
 })

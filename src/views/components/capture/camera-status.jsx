@@ -7,7 +7,7 @@ import { Spinner } from '#views/components/common/spinner.jsx'
 import { Text } from '#views/components/common/text.jsx'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 
-const STATUS_WORDS = {
+const STATUS_LABELS = {
   off: { title: 'Camera off' },
   starting: { progressLabel: 'Starting camera' },
   interrupted: { title: 'Camera paused' },
@@ -17,16 +17,16 @@ const STATUS_WORDS = {
 // Covers the preview while it is not live, so that a frozen frame is never taken for the scene.
 export function CameraStatus () {
   const theme = useTheme()
-  const words = useSelector((state) => STATUS_WORDS[state.camera.status])
+  const labels = useSelector((state) => STATUS_LABELS[state.camera.status])
   const statusMessage = useSelector((state) => state.camera.statusMessage)
-  useAnnouncement(words?.title)
-  if (!words) return null
+  useAnnouncement(labels?.title)
+  if (!labels) return null
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.status, { backgroundColor: theme.surfaceOverlay }]}>
-      {words.title && <Text variant='title' accessibilityRole='header' style={styles.text}>{words.title}</Text>}
+      {labels.title && <Text variant='title' accessibilityRole='header' style={styles.text}>{labels.title}</Text>}
       {statusMessage !== null && <Text variant='detail' color='textSecondary' style={styles.text}>{statusMessage}</Text>}
-      {words.progressLabel && <Spinner label={words.progressLabel} />}
+      {labels.progressLabel && <Spinner label={labels.progressLabel} />}
     </View>
   )
 }

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { StageMessage } from '#views/components/capture/stage-message.jsx'
+import { PreviewMessage } from '#views/components/capture/preview-message.jsx'
 import { Notice } from '#views/components/common/notice.jsx'
 import { formatCount } from '#views/format/number-format.js'
 
@@ -13,12 +13,12 @@ const PROGRESS_TEXTS = { starting: 'Starting', stopping: 'Saving' }
 
 function MeteringMessage () {
   const isMetering = useSelector((state) => state.camera.isMetering)
-  return isMetering && <StageMessage icon='refresh' text='Metering' />
+  return isMetering && <PreviewMessage icon='refresh' text='Metering' />
 }
 
 function TakeProgressMessage () {
   const text = useSelector((state) => PROGRESS_TEXTS[state.capture.take.status])
-  return text !== undefined && <StageMessage text={text} />
+  return text !== undefined && <PreviewMessage text={text} />
 }
 
 function describeIncompleteTake ({ name, state }) {
@@ -38,7 +38,7 @@ function SavedTake ({ savedTake }) {
   }, [isComplete])
 
   if (isDismissed) return null
-  if (isComplete) return <StageMessage icon='check' iconColor='success' text={`${savedTake.name} saved`} />
+  if (isComplete) return <PreviewMessage icon='check' iconColor='success' text={`${savedTake.name} saved`} />
   return <Notice tone='error' {...describeIncompleteTake(savedTake)} onDismiss={() => setIsDismissed(true)} style={styles.notice} />
 }
 
@@ -57,7 +57,7 @@ function describeStill ({ status, deliveredCount, expectedCount }, isLeader) {
 function StillMessage () {
   const still = useSelector((state) => state.capture.still)
   const isLeader = useSelector((state) => state.capture.mode === 'leader')
-  return still !== null && <StageMessage {...describeStill(still, isLeader)} />
+  return still !== null && <PreviewMessage {...describeStill(still, isLeader)} />
 }
 
 export function CaptureMessages () {

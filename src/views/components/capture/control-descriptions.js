@@ -26,7 +26,7 @@ export function describeAppliedDifference (name, controls, phones) {
   return `Applied ${formatList(differences.map(({ device, appliedText }) => `${appliedText} on ${device.displayName}`))}.`
 }
 
-const OPTION_WORDS = {
+const OPTION_LABELS = {
   depthOn: {
     capabilityName: 'hasDepth',
     purpose: 'Lossless depth with each frame',
@@ -43,18 +43,18 @@ const OPTION_WORDS = {
   }
 }
 
-export const countSupportingPhones = (name, phones) => phones.filter(({ device }) => device[OPTION_WORDS[name].capabilityName]).length
+export const countSupportingPhones = (name, phones) => phones.filter(({ device }) => device[OPTION_LABELS[name].capabilityName]).length
 
 // The subtitle of the `depthOn` or `logProfile` toggle.
 export function describeOption (name, controls, phones) {
-  const words = OPTION_WORDS[name]
+  const labels = OPTION_LABELS[name]
   const supportingCount = countSupportingPhones(name, phones)
-  if (supportingCount === 0) return phones.length === 1 ? words.phoneLacksText : words.rigLacksText
+  if (supportingCount === 0) return phones.length === 1 ? labels.phoneLacksText : labels.rigLacksText
 
   const inactivePhones = controls[name] ? phones.filter(({ applied }) => applied?.[name] === false) : []
   if (inactivePhones.length > 0 && !phones.some(({ applied }) => applied?.[name])) return `Not available in this format at ${formatControlValue('fps', controls.fps)}`
-  if (phones.length === 1) return words.purpose
+  if (phones.length === 1) return labels.purpose
 
-  const supportText = `${supportingCount} of ${phones.length} phones ${words.supportText}`
+  const supportText = `${supportingCount} of ${phones.length} phones ${labels.supportText}`
   return inactivePhones.length === 0 ? supportText : `${supportText}\nOff on ${formatList(inactivePhones.map(({ device }) => device.displayName))}`
 }

@@ -10,12 +10,11 @@ import { useTheme } from '#styles/theme-context.js'
 import { MAX_FONT_SCALE } from '#styles/typography.js'
 import { ControlEditor } from '#views/components/capture/control-editor.jsx'
 import { FormatControls } from '#views/components/capture/format-controls.jsx'
-import { ReadoutText } from '#views/components/capture/readout-text.jsx'
 import { ValueBar } from '#views/components/capture/value-bar.jsx'
+import { PanelTitle } from '#views/components/common/overlay-panel.jsx'
 import { TextButton } from '#views/components/common/text-button.jsx'
 import { MaxFontScaleContext } from '#views/components/common/text.jsx'
 import { RULER_CONTROL_NAMES } from '#views/format/camera-format.js'
-import { useAnnouncement } from '#views/hooks/use-announcement.js'
 
 // `controlName` is one of RULER_CONTROL_NAMES, or `fps` for the format controls alone.
 export function ControlSheet ({ controlName, isLandscape, onSelect, onClose }) {
@@ -26,14 +25,13 @@ export function ControlSheet ({ controlName, isLandscape, onSelect, onClose }) {
   const scrollRef = useRef(null)
   // The scroll view would otherwise cancel a drag of the ruler that strays vertically.
   const [isDragging, setIsDragging] = useState(false)
-  useAnnouncement('Controls')
 
   useEffect(() => { scrollRef.current.scrollTo({ y: 0, animated: false }) }, [controlName])
 
   return (
     <View onAccessibilityEscape={onClose} style={[isLandscape ? styles.sideSheet : styles.bottomSheet, { borderColor: theme.border, marginBottom: -insets.bottom }]}>
       <View style={styles.header}>
-        <ReadoutText variant='label' color='textSecondary' accessibilityRole='header'>{isLeader ? 'Controls · Whole rig' : 'Controls'}</ReadoutText>
+        <PanelTitle variant='label' color='textSecondary'>{isLeader ? 'Controls · Whole rig' : 'Controls'}</PanelTitle>
         <TextButton label='Done' variant='bodyBold' onPress={onClose} />
       </View>
       <ValueBar selectedName={controlName} onSelect={onSelect} />

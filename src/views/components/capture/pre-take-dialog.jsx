@@ -25,13 +25,13 @@ export function PreTakeDialog () {
   const { isBlocked, findings } = preTakeCheck
   // Warnings wait until nothing blocks the take: the next check repeats them.
   const shownFindings = sortByUrgency(findings.filter(({ isBlocking }) => isBlocking === isBlocked))
-  const dismiss = () => dispatch(dismissPreTakeCheck())
+  const dismissCheck = () => dispatch(dismissPreTakeCheck())
   const actions = isBlocked
-    ? [{ label: 'OK', variant: 'strong', onPress: dismiss }]
-    : [{ label: 'Cancel', onPress: dismiss }, { label: 'Record anyway', variant: 'primary', onPress: () => dispatch(confirmTake()) }]
+    ? [{ label: 'OK', variant: 'strong', onPress: dismissCheck }]
+    : [{ label: 'Cancel', onPress: dismissCheck }, { label: 'Record anyway', variant: 'primary', onPress: () => dispatch(confirmTake()) }]
 
   return (
-    <Dialog title={isBlocked ? 'Can’t record yet' : 'Before you record'} actions={actions} onClose={dismiss}>
+    <Dialog title={isBlocked ? 'Can’t record yet' : 'Before you record'} actions={actions} onClose={dismissCheck}>
       {shownFindings.map((finding) => <Finding key={finding.key} finding={finding} />)}
     </Dialog>
   )

@@ -9,7 +9,7 @@ import { ReadoutText } from '#views/components/capture/readout-text.jsx'
 import { Badge } from '#views/components/common/badge.jsx'
 import { SyncBadge } from '#views/components/common/sync-badge.jsx'
 import { Touchable } from '#views/components/common/touchable.jsx'
-import { GENLOCK_WORDS, SYNC_BADGES } from '#views/format/status-words.js'
+import { GENLOCK_LABELS, SYNC_BADGES } from '#views/format/status-labels.js'
 import { joinSpoken } from '#views/format/text-format.js'
 import { formatInterval, formatOffset } from '#views/format/time-format.js'
 import { useTimeUnit } from '#views/hooks/use-time-unit.js'
@@ -19,7 +19,7 @@ const MAX_LARGE_FIGURE_LENGTH = 7
 function StandalonePanel ({ isVertical }) {
   const genlockStatus = useSelector((state) => state.device.genlockStatus)
   const hasAccessory = !['unsupported', 'notConnected'].includes(genlockStatus)
-  const { label, color } = GENLOCK_WORDS[genlockStatus]
+  const { label, color } = GENLOCK_LABELS[genlockStatus]
   const description = hasAccessory ? `Genlock: ${label}` : 'One phone, one clock'
   return (
     <View accessible accessibilityLabel='Sync' aria-valuetext={joinSpoken(['Standalone', description])} style={isVertical ? styles.standaloneColumn : styles.standaloneRow}>
@@ -51,7 +51,7 @@ function RigPanel ({ isVertical, onPress }) {
   const spokenValue = joinSpoken([badge.label, ...figures.map(({ label, value }) => `${label} ${value}`)])
 
   return (
-    <Touchable accessibilityLabel='Sync' accessibilityHint='Shows the details' aria-valuetext={spokenValue} onPress={() => onPress()} style={isVertical ? styles.railPanel : styles.headerPanel}>
+    <Touchable accessibilityLabel='Sync' accessibilityHint='Shows the details' aria-valuetext={spokenValue} onPress={() => onPress()} style={isVertical ? styles.sidebarPanel : styles.headerPanel}>
       <View style={!isVertical && styles.badgeSlot}>
         <SyncBadge badge={sync.badge} hasDot={!isVertical && sync.badge !== 'noData'} />
       </View>
@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   standaloneRow: { height: 36, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingHorizontal: SPACING.base },
   standaloneColumn: { alignItems: 'flex-start', gap: SPACING.xs, paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
   headerPanel: { height: CONTROL_HEIGHT, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.base },
-  railPanel: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
+  sidebarPanel: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
   badgeSlot: { minWidth: 68, alignItems: 'flex-start' },
   figureRow: { flex: 1, flexDirection: 'row' },
   figureColumn: { flex: 1 },

@@ -6,11 +6,11 @@ import { Icon } from '#views/components/common/icon.jsx'
 import { Touchable } from '#views/components/common/touchable.jsx'
 
 // `label` is what VoiceOver reads.
-export function IconButton ({ icon, label, color, iconSize, hasBorder = false, style, ...props }) {
+export function IconButton ({ icon, label, iconSize, hasBorder = false, style, ...props }) {
   const theme = useTheme()
   return (
     <Touchable accessibilityLabel={label} style={[styles.button, hasBorder && { borderWidth: BORDER_WIDTH, borderColor: theme.border }, style]} {...props}>
-      <Icon name={icon} size={iconSize} color={color} />
+      <Icon name={icon} size={iconSize} />
     </Touchable>
   )
 }

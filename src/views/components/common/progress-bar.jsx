@@ -6,11 +6,11 @@ import { useTheme } from '#styles/theme-context.js'
 import { Text } from '#views/components/common/text.jsx'
 
 // `fraction` runs from 0 to 1.
-export function ProgressBar ({ label, fraction, style }) {
+export function ProgressBar ({ label, fraction }) {
   const theme = useTheme()
   const percent = Math.floor(clamp(fraction, 0, 1) * 100)
   return (
-    <View accessible accessibilityRole='progressbar' accessibilityLabel={label} accessibilityValue={{ min: 0, max: 100, now: percent }} style={[styles.progress, style]}>
+    <View accessible accessibilityRole='progressbar' accessibilityLabel={label} accessibilityValue={{ min: 0, max: 100, now: percent }} style={styles.progress}>
       <View style={styles.line}>
         <Text variant='detail' style={styles.label}>{label}</Text>
         <Text variant='detailBold'>{percent}%</Text>

@@ -6,14 +6,13 @@ import { DividedList } from '#views/components/common/divided-list.jsx'
 import { Text } from '#views/components/common/text.jsx'
 
 // A frame with its title on the top border, and a rule between its children.
-export function Section ({ title, color, style, children }) {
-  const theme = useTheme()
-  const borderColor = theme[color ?? 'border']
+export function Section ({ title, children }) {
+  const borderColor = useTheme().border
   return (
-    <View style={style}>
+    <View>
       <View style={styles.header}>
         <View style={[styles.corner, styles.leftCorner, { borderColor }]} />
-        <Text variant='label' color={color ?? 'textSecondary'} accessibilityRole='header' style={styles.title}>{title}</Text>
+        <Text variant='label' color='textSecondary' accessibilityRole='header' style={styles.title}>{title}</Text>
         <View style={[styles.corner, styles.rightCorner, { borderColor }]} />
       </View>
       <View style={[styles.body, { borderColor }]}>

@@ -4,10 +4,10 @@ import { SPACING } from '#styles/spacing.js'
 import { useTheme } from '#styles/theme-context.js'
 import { Text } from '#views/components/common/text.jsx'
 
-export function Spinner ({ label, style }) {
+export function Spinner ({ label }) {
   const theme = useTheme()
   return (
-    <View accessible accessibilityLabel={label} aria-busy style={[styles.line, style]}>
+    <View accessible accessibilityLabel={label} aria-busy style={styles.line}>
       <ActivityIndicator color={theme.textSecondary} />
       <Text variant='detail' color='textSecondary' style={styles.label}>{label}</Text>
     </View>

@@ -1,7 +1,7 @@
 import { memo } from 'react'
 
 import { Badge } from '#views/components/common/badge.jsx'
-import { SYNC_BADGES } from '#views/format/status-words.js'
+import { SYNC_BADGES } from '#views/format/status-labels.js'
 
 // `badge` is 'good', 'fair', 'poor' or 'noData'.
 export const SyncBadge = memo(function SyncBadge ({ badge, ...props }) {

@@ -1,6 +1,6 @@
 // A follower's link to its leader. It can stop its own take only while the leader is unreachable.
 // No state changes the size of the preview: in portrait the status has a fixed height, and in landscape its title
-// stands in the rail and its prompt lies over the preview.
+// stands in the sidebar and its prompt lies over the preview.
 
 import { StyleSheet, View } from 'react-native'
 import { shallowEqual, useDispatch, useSelector } from 'react-redux'

@@ -1,6 +1,6 @@
 import { MAX_DEVICE_COUNT } from '#core/rig/protocol.js'
 
-// The words for each value of `rig.joinError`.
+// The labels for each value of `rig.joinError`.
 export const JOIN_ERRORS = {
   wrongCode: { title: 'Wrong code', message: 'Check the digits on the leader and try again.' },
   rateLimited: { title: 'Too many wrong codes', message: 'Wait a minute, then try again.' },

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux'
 import { MAX_DEVICE_COUNT } from '#core/rig/protocol.js'
 import { admitDevice, declineDevice } from '#core/rig/rig-actions.js'
 import { SPACING } from '#styles/spacing.js'
-import { StageMessage } from '#views/components/capture/stage-message.jsx'
+import { PreviewMessage } from '#views/components/capture/preview-message.jsx'
 import { Button } from '#views/components/common/button.jsx'
 import { Section } from '#views/components/common/section.jsx'
 import { Text } from '#views/components/common/text.jsx'
@@ -47,7 +47,7 @@ export function JoinRequests () {
 // Over the preview, where `onPress` leads to JoinRequests.
 export function JoinRequestMessage ({ onPress }) {
   const summary = useSelector(selectRequestSummary)
-  return summary !== null && <StageMessage icon='phone' text={summary} onPress={() => onPress()} />
+  return summary !== null && <PreviewMessage icon='phone' text={summary} onPress={() => onPress()} />
 }
 
 const styles = StyleSheet.create({

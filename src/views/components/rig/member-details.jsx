@@ -8,17 +8,17 @@ import { Section } from '#views/components/common/section.jsx'
 import { SyncDetails } from '#views/components/rig/sync-details.jsx'
 import { formatModel } from '#views/format/camera-format.js'
 import { formatNumber, formatPercent, formatSize } from '#views/format/number-format.js'
-import { SYNC_METHOD_LABELS, THERMAL_WORDS } from '#views/format/status-words.js'
+import { SYNC_METHOD_LABELS, THERMAL_LABELS } from '#views/format/status-labels.js'
 import { joinDetails } from '#views/format/text-format.js'
 
-const PHASE_WORDS = {
+const PHASE_LABELS = {
   aligned: { label: 'Aligned', color: 'success' },
   aligning: { label: 'Aligning', color: 'warning' },
   unresponsive: { label: 'Not aligned', color: 'error', description: 'The sensor ignores timing requests. Its frames still carry their measured times.' },
   noData: { label: 'No data', color: 'textSecondary' }
 }
 
-const CAMERA_WORDS = {
+const CAMERA_LABELS = {
   off: { label: 'Off', color: 'textSecondary' },
   starting: { label: 'Starting', color: 'textSecondary' },
   running: { label: 'Ready', color: 'textSecondary' },
@@ -27,13 +27,13 @@ const CAMERA_WORDS = {
 }
 
 function ShutterRow ({ member }) {
-  const { label, color, description } = PHASE_WORDS[member.phaseStatus]
+  const { label, color, description } = PHASE_LABELS[member.phaseStatus]
   return <Row label='Shutter phase' value={joinDetails([label, member.syncMethod !== 'none' && SYNC_METHOD_LABELS[member.syncMethod]])} valueColor={color} description={description} />
 }
 
 function MemberCameraSection ({ member }) {
   const isRecording = member.takeStatus === 'recording'
-  const status = isRecording ? { label: 'Recording', color: 'error' } : CAMERA_WORDS[member.cameraStatus]
+  const status = isRecording ? { label: 'Recording', color: 'error' } : CAMERA_LABELS[member.cameraStatus]
   return (
     <CameraSection applied={member.applied}>
       {member.status !== 'lost' && <Row label='Status' value={status.label} valueColor={status.color} />}
@@ -45,7 +45,7 @@ function MemberCameraSection ({ member }) {
 // `member` is an entry of `rig.members`.
 export function MemberDetails ({ member }) {
   const { device } = member
-  const thermal = THERMAL_WORDS[device.thermal]
+  const thermal = THERMAL_LABELS[device.thermal]
   return (
     <View style={styles.details}>
       {member.status === 'lost' && <Notice tone='error' title='Lost' message='A take in progress continues on that phone, and it reconnects by itself. These values are the last that it sent.' />}

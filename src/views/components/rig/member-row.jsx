@@ -12,7 +12,7 @@ import { Touchable } from '#views/components/common/touchable.jsx'
 import { getMemberProblem, selectIsRigRecording, selectMember } from '#views/components/rig/member-status.js'
 import { formatModel } from '#views/format/camera-format.js'
 import { formatPercent, formatSize } from '#views/format/number-format.js'
-import { SYNC_BADGES, THERMAL_WORDS } from '#views/format/status-words.js'
+import { SYNC_BADGES, THERMAL_LABELS } from '#views/format/status-labels.js'
 import { joinDetails, joinSpoken } from '#views/format/text-format.js'
 import { formatOffset } from '#views/format/time-format.js'
 
@@ -21,7 +21,7 @@ function selectRow (state, deviceId) {
   if (member === undefined) return null
   const { device, sync, isLeader } = member
   const isLost = member.status === 'lost'
-  const thermal = THERMAL_WORDS[device.thermal]
+  const thermal = THERMAL_LABELS[device.thermal]
   const problem = getMemberProblem(member, selectIsRigRecording(state))
   const roleBadge = isLeader ? { label: 'Leader' } : SYNC_BADGES[sync.badge]
   return {

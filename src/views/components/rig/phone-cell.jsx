@@ -10,7 +10,7 @@ import { NameText, ReadoutText } from '#views/components/capture/readout-text.js
 import { Icon } from '#views/components/common/icon.jsx'
 import { Touchable } from '#views/components/common/touchable.jsx'
 import { getMemberProblem, selectIsRigRecording, selectMember } from '#views/components/rig/member-status.js'
-import { SYNC_BADGES } from '#views/format/status-words.js'
+import { SYNC_BADGES } from '#views/format/status-labels.js'
 import { joinSpoken } from '#views/format/text-format.js'
 import { formatOffset } from '#views/format/time-format.js'
 

@@ -40,7 +40,7 @@ export function PhoneStrip ({ onSelect }) {
         accessibilityLabel='All phones'
         aria-valuetext={joinSpoken([formatCount(cells.length, 'phone'), problemCount > 0 && `${problemCount} to check`])}
         onPress={() => onSelect()}
-        style={[styles.rosterButton, { borderColor: theme.border }]}
+        style={[styles.overviewButton, { borderColor: theme.border }]}
       >
         <Icon name='chevronUp' size={12} color='textSecondary' />
         <ReadoutText variant='caption'>All {cells.length}</ReadoutText>
@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
   fullWidth: { width: '100%' },
   sharedCell: { flex: 1 },
   scrolledCell: { width: SCROLLED_CELL_WIDTH },
-  rosterButton: { alignItems: 'center', justifyContent: 'center', gap: SPACING.xxs, paddingHorizontal: 6, borderWidth: BORDER_WIDTH }
+  overviewButton: { alignItems: 'center', justifyContent: 'center', gap: SPACING.xxs, paddingHorizontal: 6, borderWidth: BORDER_WIDTH }
 })

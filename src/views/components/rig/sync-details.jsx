@@ -3,7 +3,7 @@
 import { FAIR_LIMIT_US, GOOD_JITTER_US, GOOD_OFFSET_US } from '#core/clock/sync-quality.js'
 import { Row } from '#views/components/common/row.jsx'
 import { Section } from '#views/components/common/section.jsx'
-import { SYNC_BADGES } from '#views/format/status-words.js'
+import { SYNC_BADGES } from '#views/format/status-labels.js'
 import { formatInterval, formatOffset } from '#views/format/time-format.js'
 import { useTimeUnit } from '#views/hooks/use-time-unit.js'
 

@@ -6,10 +6,10 @@ import { Notice } from '#views/components/common/notice.jsx'
 import { ProgressBar } from '#views/components/common/progress-bar.jsx'
 import { Spinner } from '#views/components/common/spinner.jsx'
 import { Text } from '#views/components/common/text.jsx'
-import { OPERATION_WORDS } from '#views/format/session-words.js'
+import { OPERATION_LABELS } from '#views/format/session-labels.js'
 
 export function OperationProgress ({ operation, onCancel }) {
-  const label = OPERATION_WORDS[operation.kind].running
+  const label = OPERATION_LABELS[operation.kind].running
   return (
     <View style={styles.line}>
       <View style={styles.progress}>
@@ -24,7 +24,7 @@ export function OperationProgress ({ operation, onCancel }) {
 // The outcomes that do not show on the page itself. The rename dialog shows its own failure.
 export function OperationOutcome ({ operation: { kind, status, errorMessage, result }, onDismiss }) {
   if (status === 'failed' && kind !== 'rename') {
-    return <Notice tone='error' title={OPERATION_WORDS[kind].failed} message={errorMessage} onDismiss={onDismiss} />
+    return <Notice tone='error' title={OPERATION_LABELS[kind].failed} message={errorMessage} onDismiss={onDismiss} />
   }
   if (status === 'succeeded' && kind === 'export' && result.directoryName) {
     return <Notice tone='success' title='Exported' message={`The copy is named\n${result.directoryName}`} onDismiss={onDismiss} />

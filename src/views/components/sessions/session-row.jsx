@@ -10,7 +10,7 @@ import { Touchable } from '#views/components/common/touchable.jsx'
 import { PackageImage } from '#views/components/sessions/package-image.jsx'
 import { getEntryLines, getEntryTitle } from '#views/components/sessions/session-summary.js'
 import { formatPercent } from '#views/format/number-format.js'
-import { OPERATION_WORDS, SESSION_STATE_BADGES } from '#views/format/session-words.js'
+import { OPERATION_LABELS, SESSION_STATE_BADGES } from '#views/format/session-labels.js'
 import { joinSpoken } from '#views/format/text-format.js'
 
 const POSTER_SIZE = 64
@@ -22,10 +22,10 @@ function getFallbackIcon (entry) {
 
 // An operation goes on after its page is closed, so the list shows its progress and its failure.
 function formatOperation (operation) {
-  const words = OPERATION_WORDS[operation?.kind]
-  if (operation?.status === 'failed') return words.failed
+  const labels = OPERATION_LABELS[operation?.kind]
+  if (operation?.status === 'failed') return labels.failed
   if (operation?.status !== 'running') return null
-  return operation.progress === null ? `${words.running}…` : `${words.running} ${formatPercent(operation.progress * 100)}`
+  return operation.progress === null ? `${labels.running}…` : `${labels.running} ${formatPercent(operation.progress * 100)}`
 }
 
 export const SessionRow = memo(function SessionRow ({ entry, onOpen }) {

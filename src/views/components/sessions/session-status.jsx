@@ -2,7 +2,7 @@
 
 import { Notice } from '#views/components/common/notice.jsx'
 import { formatCount } from '#views/format/number-format.js'
-import { STOP_REASON_TEXTS } from '#views/format/status-words.js'
+import { STOP_REASON_TEXTS } from '#views/format/status-labels.js'
 
 function getStatusNotice ({ state, stopReason, failureReason, recovery }) {
   const stopText = STOP_REASON_TEXTS[stopReason]

@@ -1,6 +1,7 @@
 // The geometry of the sync report's chart. Positions are fractions of the plot's width.
 
 import { FAIR_LIMIT_US, GOOD_JITTER_US, GOOD_OFFSET_US } from '#core/clock/sync-quality.js'
+import { clamp } from '#core/common/math.js'
 import { ALIGNED_THRESHOLD_US } from '#core/phase/phase-meter.js'
 
 // `goodLimitUs` is the edge of the shaded band.
@@ -24,10 +25,13 @@ export function getMeasurement (metric, entry) {
   return { valueUs, boundUs: entry[metric.boundField] ?? null, color: magnitudeUs <= metric.goodLimitUs ? 'success' : outOfBandColor }
 }
 
-// The scale holds the band, and every value with its bound.
+// A bound over FAIR_LIMIT_US runs off the plot, so that one phone on a slow link does not flatten every other row.
+const getExtentUs = ({ valueUs, boundUs }) => Math.abs(valueUs) + (boundUs !== null && boundUs <= FAIR_LIMIT_US ? boundUs : 0)
+
+// The scale holds the band and the extent of every measurement.
 export function createChartScale (metric, entries) {
-  const extentsUs = entries.map((entry) => getMeasurement(metric, entry)).filter(Boolean).map(({ valueUs, boundUs }) => Math.abs(valueUs) + (boundUs ?? 0))
+  const extentsUs = entries.map((entry) => getMeasurement(metric, entry)).filter(Boolean).map(getExtentUs)
   const maxUs = roundUpToScaleStep(Math.max(metric.goodLimitUs, ...extentsUs))
   const minUs = metric.isSigned ? -maxUs : 0
-  return { minUs, maxUs, ticksUs: metric.isSigned ? [minUs, 0, maxUs] : [0, maxUs], getPosition: (valueUs) => (Math.max(minUs, valueUs) - minUs) / (maxUs - minUs) }
+  return { minUs, maxUs, ticksUs: metric.isSigned ? [minUs, 0, maxUs] : [0, maxUs], getPosition: (valueUs) => (clamp(valueUs, minUs, maxUs) - minUs) / (maxUs - minUs) }
 }

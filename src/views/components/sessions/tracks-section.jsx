@@ -5,7 +5,7 @@ import { joinDetails } from '#views/format/text-format.js'
 
 const AUDIO_SAMPLE_RATE_HZ = 48000
 
-const TRACK_WORDS = {
+const TRACK_LABELS = {
   video: { label: 'Video', encoding: 'HEVC' },
   depth: { label: 'Depth', encoding: '16-bit' },
   matte: { label: 'Matte', encoding: 'PNG' },
@@ -24,7 +24,7 @@ export function TracksSection ({ title, session, deviceId }) {
   return (
     <Section title={title}>
       {tracks.map((track) => {
-        const { label, encoding } = TRACK_WORDS[track.kind]
+        const { label, encoding } = TRACK_LABELS[track.kind]
         return <Row key={track.id} label={label} value={joinDetails([encoding, hasLengths && formatTrackLength(track)])} />
       })}
       {tracks.length === 0 && <Row label='No tracks listed' description='Open this take on the phone that recorded it.' />}

@@ -11,7 +11,7 @@ import { Section } from '#views/components/common/section.jsx'
 import { Text } from '#views/components/common/text.jsx'
 import { Page } from '#views/layouts/page.jsx'
 
-const STATUS_WORDS = {
+const STATUS_LABELS = {
   granted: { value: 'Allowed', valueColor: 'success' },
   denied: { value: 'Not allowed', valueColor: 'error' }
 }
@@ -43,9 +43,9 @@ export function PermissionsPage ({ navigation, route }) {
         />
       )}
       <Section title='Phaseline needs'>
-        <Row label='Camera' description='Records video, depth and stills.' {...STATUS_WORDS[permissions.camera]} />
-        <Row label='Microphone' description='Records the sound of each take.' {...STATUS_WORDS[permissions.microphone]} />
-        {rigRouteName !== null && <Row label='Local network' description='Finds the other phones on your Wi-Fi and keeps their clocks together.' {...STATUS_WORDS[permissions.localNetwork]} />}
+        <Row label='Camera' description='Records video, depth and stills.' {...STATUS_LABELS[permissions.camera]} />
+        <Row label='Microphone' description='Records the sound of each take.' {...STATUS_LABELS[permissions.microphone]} />
+        {rigRouteName !== null && <Row label='Local network' description='Finds the other phones on your Wi-Fi and keeps their clocks together.' {...STATUS_LABELS[permissions.localNetwork]} />}
       </Section>
       <Text variant='detail' color='textSecondary'>There is no account and no cloud. Footage stays on this phone until you move it.</Text>
     </Page>

@@ -13,14 +13,14 @@ import { TextButton } from '#views/components/common/text-button.jsx'
 import { Text } from '#views/components/common/text.jsx'
 import { MemberSheet } from '#views/components/rig/member-sheet.jsx'
 import { RigAccessNotice } from '#views/components/rig/rig-access-notice.jsx'
-import { RigRoster } from '#views/components/rig/rig-roster.jsx'
+import { RigOverview } from '#views/components/rig/rig-overview.jsx'
 import { Page } from '#views/layouts/page.jsx'
 
 function CloseRigButton () {
   const dispatch = useDispatch()
   const rigName = useSelector((state) => state.rig.name)
   const [isConfirming, setIsConfirming] = useState(false)
-  const cancel = () => setIsConfirming(false)
+  const closeDialog = () => setIsConfirming(false)
 
   return (
     <>
@@ -29,8 +29,8 @@ function CloseRigButton () {
         <Dialog
           title='Close the rig?'
           message={`Every phone leaves ${rigName} and keeps the takes that it recorded.`}
-          actions={[{ label: 'Cancel', variant: 'strong', onPress: cancel }, { label: 'Close rig', variant: 'danger', onPress: () => dispatch(leaveCaptureMode()) }]}
-          onClose={cancel}
+          actions={[{ label: 'Cancel', variant: 'strong', onPress: closeDialog }, { label: 'Close rig', variant: 'danger', onPress: () => dispatch(leaveCaptureMode()) }]}
+          onClose={closeDialog}
         />
       )}
     </>
@@ -47,7 +47,7 @@ export function RigPage ({ navigation }) {
         <CloseRigButton />
       </View>
       <RigAccessNotice />
-      <RigRoster isPaused={!isFocused} onSelectMember={setSelectedDeviceId} />
+      <RigOverview isPaused={!isFocused} onSelectMember={setSelectedDeviceId} />
       {selectedDeviceId !== null && <MemberSheet deviceId={selectedDeviceId} onClose={() => setSelectedDeviceId(null)} />}
     </Page>
   )

@@ -1,4 +1,4 @@
-// The viewfinder of Solo, the leader and a follower. PreviewStage has the same position in the tree in every layout,
+// The viewfinder of Solo, the leader and a follower. PreviewArea has the same position in the tree in every layout,
 // so that rotating the phone or opening the control sheet never remounts the camera preview.
 
 import { useCallback, useState } from 'react'
@@ -11,9 +11,9 @@ import { useTheme } from '#styles/theme-context.js'
 import { CameraReadouts } from '#views/components/capture/camera-readouts.jsx'
 import { CaptureMessages } from '#views/components/capture/capture-messages.jsx'
 import { ControlSheet } from '#views/components/capture/control-sheet.jsx'
-import { InfoRail } from '#views/components/capture/info-rail.jsx'
 import { PreTakeDialog } from '#views/components/capture/pre-take-dialog.jsx'
-import { PreviewStage } from '#views/components/capture/preview-stage.jsx'
+import { PreviewArea } from '#views/components/capture/preview-area.jsx'
+import { ReadoutSidebar } from '#views/components/capture/readout-sidebar.jsx'
 import { READOUT_FONT_SCALE } from '#views/components/capture/readout-text.jsx'
 import { TransportBar } from '#views/components/capture/transport-bar.jsx'
 import { useViewfinderExit } from '#views/components/capture/use-viewfinder-exit.jsx'
@@ -39,25 +39,25 @@ function Viewfinder ({ mode }) {
   const isLandscape = frame.width > frame.height
   const isFollower = mode === 'follower'
   const isSheetOpen = controlName !== null
-  const hasInfoRail = isLandscape && !isSheetOpen
+  const hasSidebar = isLandscape && !isSheetOpen
   const selectControl = isFollower ? undefined : setControlName
   const openRigSheet = useCallback((initialDeviceId = null) => setRigSheet({ initialDeviceId }), [])
   const safeAreaStyle = { paddingTop: Math.max(insets.top, SPACING.sm), paddingRight: insets.right, paddingBottom: Math.max(insets.bottom, SPACING.sm), paddingLeft: insets.left }
 
   return (
     <View style={[styles.fill, isLandscape && styles.landscape, safeAreaStyle, { backgroundColor: theme.surface }]}>
-      {hasInfoRail && (
-        <InfoRail onExit={exitViewfinder} onSelectControl={selectControl} onOpenSync={openRigSheet}>
+      {hasSidebar && (
+        <ReadoutSidebar onExit={exitViewfinder} onSelectControl={selectControl} onOpenSync={openRigSheet}>
           {isFollower && <FollowerStatusTitle variant='detail' />}
-        </InfoRail>
+        </ReadoutSidebar>
       )}
       <View style={styles.fill}>
-        {!hasInfoRail && <ViewfinderHeader isNarrow={isLandscape} onExit={exitViewfinder} onOpenSync={openRigSheet} />}
-        <PreviewStage isLandscape={isLandscape} banner={<WarningBanner />}>
+        {!hasSidebar && <ViewfinderHeader isNarrow={isLandscape} onExit={exitViewfinder} onOpenSync={openRigSheet} />}
+        <PreviewArea isLandscape={isLandscape} banner={<WarningBanner />}>
           <CaptureMessages />
           <JoinRequestMessage onPress={openRigSheet} />
           {isFollower && isLandscape && <FollowerPrompt />}
-        </PreviewStage>
+        </PreviewArea>
         {mode === 'leader' && !isSheetOpen && <PhoneStrip onSelect={openRigSheet} />}
         {!isLandscape && !isSheetOpen && <CameraReadouts onSelectControl={selectControl} />}
         {isFollower && !isLandscape && <FollowerStatus />}

@@ -11,7 +11,7 @@ import { Section } from '#views/components/common/section.jsx'
 import { SegmentedControl } from '#views/components/common/segmented-control.jsx'
 import { Spinner } from '#views/components/common/spinner.jsx'
 import { FRAME_RATE_OPTIONS } from '#views/format/camera-format.js'
-import { GENLOCK_WORDS } from '#views/format/status-words.js'
+import { GENLOCK_LABELS } from '#views/format/status-labels.js'
 import { Page } from '#views/layouts/page.jsx'
 import { DisplayNameField } from '#views/pages/settings/display-name-field.jsx'
 import { StorageReserveSheet, formatStorageReserve } from '#views/pages/settings/storage-reserve-sheet.jsx'
@@ -21,7 +21,7 @@ const TIME_UNIT_OPTIONS = [{ value: 'us', label: 'Microseconds' }, { value: 'ms'
 export function SettingsPage () {
   const dispatch = useDispatch()
   const settings = useSelector((state) => state.settings)
-  const genlock = GENLOCK_WORDS[useSelector((state) => state.device.genlockStatus)]
+  const genlock = GENLOCK_LABELS[useSelector((state) => state.device.genlockStatus)]
   const [isReserveSheetOpen, setIsReserveSheetOpen] = useState(false)
   const saveSettings = (changes) => dispatch(updateSettings(changes))
 

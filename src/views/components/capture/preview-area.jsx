@@ -49,17 +49,17 @@ function FrameBorder () {
 }
 
 // `banner` is drawn at the top and `children` at the bottom.
-export function PreviewStage ({ isLandscape, banner, children }) {
+export function PreviewArea ({ isLandscape, banner, children }) {
   const theme = useTheme()
-  const [stageSize, setStageSize] = useState({ width: 0, height: 0 })
+  const [areaSize, setAreaSize] = useState({ width: 0, height: 0 })
   const sensorAspectRatio = useSensorAspectRatio()
   const aspectRatio = isLandscape ? sensorAspectRatio : 1 / sensorAspectRatio
-  const frameWidth = Math.min(stageSize.width, stageSize.height * aspectRatio)
+  const frameWidth = Math.min(areaSize.width, areaSize.height * aspectRatio)
   const frameHeight = frameWidth / aspectRatio
-  const overlayWidth = clamp(MIN_OVERLAY_WIDTH, frameWidth, stageSize.width)
+  const overlayWidth = clamp(MIN_OVERLAY_WIDTH, frameWidth, areaSize.width)
 
   return (
-    <View style={styles.stage} onLayout={({ nativeEvent }) => setStageSize(nativeEvent.layout)}>
+    <View style={styles.area} onLayout={({ nativeEvent }) => setAreaSize(nativeEvent.layout)}>
       <View testID='preview-frame' accessibilityIgnoresInvertColors style={{ width: frameWidth, height: frameHeight, backgroundColor: theme.surfaceSunken }}>
         <Preview />
         <ThirdsGrid />
@@ -77,7 +77,7 @@ export function PreviewStage ({ isLandscape, banner, children }) {
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  area: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   third: { position: 'absolute', opacity: 0.2 },
   middleColumn: { top: 0, bottom: 0, left: '33.33%', right: '33.33%', borderLeftWidth: StyleSheet.hairlineWidth, borderRightWidth: StyleSheet.hairlineWidth },
   middleRow: { left: 0, right: 0, top: '33.33%', bottom: '33.33%', borderTopWidth: StyleSheet.hairlineWidth, borderBottomWidth: StyleSheet.hairlineWidth },

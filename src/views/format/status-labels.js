@@ -1,4 +1,4 @@
-// The word for each state, with the role token that colours it.
+// The labels for each state, with the role token that colours it.
 
 import { STOP_CAUSES } from '#core/capture/stop-messages.js'
 
@@ -11,14 +11,14 @@ export const SYNC_BADGES = {
 
 export const SYNC_METHOD_LABELS = { software: 'Software', genlock: 'Genlock', none: 'Not aligned' }
 
-export const THERMAL_WORDS = {
+export const THERMAL_LABELS = {
   nominal: { label: 'Normal', color: 'textSecondary' },
   fair: { label: 'Warm', color: 'textSecondary' },
   serious: { label: 'Hot', color: 'warning' },
   critical: { label: 'Too hot', color: 'error' }
 }
 
-export const GENLOCK_WORDS = {
+export const GENLOCK_LABELS = {
   unsupported: { label: 'Unsupported', color: 'textSecondary', description: 'This phone can’t use a sync accessory. It aligns its shutter in software.' },
   notConnected: { label: 'Not connected', color: 'textSecondary', description: 'Plug in a wired sync accessory to use genlock. Until then, shutters align in software.' },
   ready: { label: 'Connected', color: 'text', description: 'The camera locks to the accessory when a viewfinder is open, between takes.' },

@@ -24,11 +24,11 @@ function MemberList ({ isPaused, onSelectMember }) {
   )
 }
 
-// `isPaused` stops the readouts of a roster that is covered.
-export function RigRoster ({ isPaused = false, onSelectMember }) {
+// `isPaused` stops the readouts of an overview that is covered.
+export function RigOverview ({ isPaused = false, onSelectMember }) {
   const isRigFull = useSelector(selectIsRigFull)
   return (
-    <View style={styles.roster}>
+    <View style={styles.overview}>
       <JoinCodeCard />
       {isRigFull && <Notice tone='info' message='The rig is full. Remove a phone to admit another.' />}
       <JoinRequests />
@@ -38,6 +38,6 @@ export function RigRoster ({ isPaused = false, onSelectMember }) {
 }
 
 const styles = StyleSheet.create({
-  roster: { gap: SPACING.base },
+  overview: { gap: SPACING.base },
   hint: { paddingVertical: SPACING.md }
 })

@@ -1,4 +1,4 @@
-// The words for the states and parts of a session.
+// The labels for the states and parts of a session.
 
 export const SESSION_STATE_BADGES = {
   recording: { label: 'Recording', color: 'error', hasDot: true },
@@ -11,7 +11,7 @@ export const SESSION_STATE_BADGES = {
   notPackage: { label: 'Not a take', color: 'textSecondary' }
 }
 
-export const OPERATION_WORDS = {
+export const OPERATION_LABELS = {
   rename: { running: 'Renaming', failed: 'Rename failed' },
   verify: { running: 'Verifying', failed: 'Verify failed' },
   export: { running: 'Exporting', failed: 'Export failed' },

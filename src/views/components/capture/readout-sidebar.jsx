@@ -12,14 +12,14 @@ import { TakeTimer } from '#views/components/capture/take-timer.jsx'
 import { TakeTitle } from '#views/components/capture/take-title.jsx'
 import { ValueBar } from '#views/components/capture/value-bar.jsx'
 
-const RAIL_WIDTH = 216
+const SIDEBAR_WIDTH = 216
 
 // `children` go under the timer.
-export function InfoRail ({ onExit, onSelectControl, onOpenSync, children }) {
+export function ReadoutSidebar ({ onExit, onSelectControl, onOpenSync, children }) {
   const theme = useTheme()
   const dividedGroupStyle = [styles.group, { borderTopWidth: BORDER_WIDTH, borderColor: theme.border }]
   return (
-    <View style={styles.rail}>
+    <View style={styles.sidebar}>
       <View style={styles.group}>
         <TakeTitle onExit={onExit} style={styles.title} />
         <View style={styles.take}>
@@ -45,7 +45,7 @@ export function InfoRail ({ onExit, onSelectControl, onOpenSync, children }) {
 }
 
 const styles = StyleSheet.create({
-  rail: { width: RAIL_WIDTH, paddingRight: SPACING.xs },
+  sidebar: { width: SIDEBAR_WIDTH, paddingRight: SPACING.xs },
   group: { flexGrow: 1, justifyContent: 'center' },
   title: { paddingRight: SPACING.md },
   take: { paddingLeft: SPACING.md, paddingBottom: SPACING.xs },

@@ -9,7 +9,7 @@ import { joinSpoken } from '#views/format/text-format.js'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 
 // A short line over the preview, which VoiceOver announces. With `onPress` it is a button.
-export function StageMessage ({ icon, iconColor = 'textSecondary', text, onPress, style }) {
+export function PreviewMessage ({ icon, iconColor = 'textSecondary', text, onPress, style }) {
   const theme = useTheme()
   const spokenText = joinSpoken([text])
   const Container = onPress ? Touchable : View

@@ -2,15 +2,13 @@
 
 import { randomInt } from 'node:crypto'
 import { mkdirSync } from 'node:fs'
+import { setTimeout as delay } from 'node:timers/promises'
 
 import { NS_PER_S } from '#core/common/units.js'
+import { runCommand } from './run-command.js'
 import { USAGE, parseOptions } from './simulate/parse-options.js'
 import { startPhoneProcess } from './simulate/phone-client.js'
 import { printInterruptedTake, printSavedTake } from './simulate/print-summary.js'
-
-const USAGE_EXIT_CODE = 2
-
-const waitSeconds = (durationS) => new Promise((resolve) => setTimeout(resolve, durationS * 1000).unref())
 
 async function formRig ([leader, ...followers], controls) {
   const invitation = await leader.call('openRig', controls)
@@ -37,7 +35,7 @@ async function recordTake (phones, { durationS, killAfterS, controls }) {
     await leader.call('stopTakeAfter', durationS)
     printSavedTake(await callAll('waitForSavedTake'))
   } else {
-    const [directories] = await Promise.all([callAll('waitForRecording'), waitSeconds(killAfterS)])
+    const [directories] = await Promise.all([callAll('waitForRecording'), delay(killAfterS * 1000, null, { ref: false })])
     await Promise.all(phones.map((phone) => phone.kill()))
     printInterruptedTake(directories)
   }
@@ -55,15 +53,4 @@ async function runSimulation (options) {
   }
 }
 
-const { options, errorMessage } = parseOptions(process.argv.slice(2), process.env.INIT_CWD ?? process.cwd())
-if (errorMessage) {
-  console.error(`${errorMessage}\n\n${USAGE}`)
-  process.exitCode = USAGE_EXIT_CODE
-} else if (options.isHelpRequested) {
-  console.log(USAGE)
-} else {
-  await runSimulation(options).catch((error) => {
-    console.error(`The simulation failed: ${error.message}`)
-    process.exitCode = 1
-  })
-}
+await runCommand({ usage: USAGE, parseOptions, runWithOptions: runSimulation })

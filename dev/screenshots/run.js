@@ -1,36 +1,18 @@
-// npm run screenshots -- [FILE_PREFIX…] [--only TEXT] [--variants LIST] [--output-directory DIR] [--picture PATH]
-// Runs the scenarios in scenarios/, saves what they capture, and prints the layout defects that it measures.
+// npm run screenshots: runs the scenarios in scenarios/, saves what they capture, and prints the layout defects that it measures.
 
-import { mkdirSync, mkdtempSync, readdirSync, rmSync } from 'node:fs'
-import { tmpdir } from 'node:os'
+import { mkdirSync } from 'node:fs'
 import { join, parse } from 'node:path'
-import { parseArgs } from 'node:util'
+
+import { runCommand } from '#dev/run-command.js'
+import { createTemporaryDirectoryUntilExit } from '#dev/temporary-directory.js'
 
 import { writeContactSheet } from './contact-sheet.js'
 import { launchChromium } from './launch-chromium.js'
-import { VARIANTS, createPageDriver } from './page-driver.js'
-import { SCENARIOS_DIRECTORY, serveScenarios } from './serve-scenarios.js'
+import { createPageDriver } from './page-driver.js'
+import { USAGE, parseOptions } from './parse-options.js'
+import { serveScenarios } from './serve-scenarios.js'
 
 const SHEET_CAPTURE_COUNT = 8
-
-function parseOptions () {
-  const { values, positionals } = parseArgs({
-    allowPositionals: true,
-    options: {
-      only: { type: 'string', default: '' },
-      variants: { type: 'string', default: Object.keys(VARIANTS).join(',') },
-      'output-directory': { type: 'string', default: 'build/screenshots' },
-      picture: { type: 'string' }
-    }
-  })
-  const allFileNames = readdirSync(SCENARIOS_DIRECTORY).map((file) => parse(file).name)
-  const fileNames = allFileNames.filter((fileName) => positionals.length === 0 || positionals.some((prefix) => fileName.startsWith(prefix)))
-  if (fileNames.length === 0) throw new Error(`No scenario file starts with ${positionals.join(' or ')}. The files are: ${allFileNames.join(', ')}.`)
-  if (values.picture && fileNames.length > 1) throw new Error(`--picture takes one scenario file, not ${fileNames.join(', ')}.`)
-  const variantNames = values.variants.split(',')
-  if (!variantNames.every((name) => name in VARIANTS)) throw new Error(`--variants takes ${Object.keys(VARIANTS).join(', ')}, not ${values.variants}.`)
-  return { fileNames, variantNames, namePattern: new RegExp(values.only, 'i'), outputDirectory: values['output-directory'], picturePath: values.picture }
-}
 
 async function openPage (browser, url, reportError) {
   const page = await browser.newPage({ deviceScaleFactor: 2, reducedMotion: 'reduce', timezoneId: 'UTC', locale: 'en-US' })
@@ -79,7 +61,7 @@ async function runScenarios ({ browser, url, fileNames, namePattern, variantName
   const listPage = await openPage(browser, url, reportError)
   const scenarios = (await listPage.evaluate(() => window.harness.listScenarios())).filter(({ name }) => namePattern.test(name))
   await listPage.close()
-  if (scenarios.length === 0) reportError(`No scenario's name matches ${namePattern}.`)
+  if (scenarios.length === 0) throw new Error(`No scenario's name matches ${namePattern}.`)
 
   for (const fileName of fileNames) {
     const outputDirectory = join(rootDirectory, fileName)
@@ -94,12 +76,16 @@ async function runScenarios ({ browser, url, fileNames, namePattern, variantName
   }
 }
 
-const options = parseOptions()
-const temporaryDirectory = mkdtempSync(join(tmpdir(), 'phaseline-screenshots-'))
-process.on('exit', () => rmSync(temporaryDirectory, { recursive: true, force: true }))
+async function captureScreenshots (options) {
+  const browser = await launchChromium()
+  let server
+  try {
+    server = await serveScenarios({ fileNames: options.fileNames, temporaryDirectory: createTemporaryDirectoryUntilExit() })
+    await runScenarios({ browser, url: server.resolvedUrls.local[0], ...options })
+  } finally {
+    await browser.close()
+    await server?.close()
+  }
+}
 
-const server = await serveScenarios({ fileNames: options.fileNames, temporaryDirectory })
-const browser = await launchChromium()
-await runScenarios({ browser, url: server.resolvedUrls.local[0], ...options })
-await browser.close()
-await server.close()
+await runCommand({ usage: USAGE, parseOptions, runWithOptions: captureScreenshots })

@@ -1,13 +1,13 @@
 // Bundles the scenario page with the selected scenario files, and serves it on a free loopback port.
 
 import { join } from 'node:path'
-import { fileURLToPath } from 'node:url'
 
 import { build, mergeConfig, preview } from 'vite'
 
 import { createViteConfig } from '#dev/browser/server/create-vite-config.js'
 
-export const SCENARIOS_DIRECTORY = fileURLToPath(new URL('scenarios', import.meta.url))
+import { SCENARIOS_DIRECTORY } from './parse-options.js'
+
 const MODULE_ID = 'virtual:scenario-files'
 
 // The module's default export maps each file name to that file's exports.
@@ -24,7 +24,7 @@ function createScenarioFilesPlugin (fileNames) {
 export async function serveScenarios ({ fileNames, temporaryDirectory }) {
   // A development bundle reports React's warnings.
   process.env.NODE_ENV = 'development'
-  const baseConfig = createViteConfig({ root: fileURLToPath(new URL('page', import.meta.url)), dataDirectory: join(temporaryDirectory, 'data') })
+  const baseConfig = createViteConfig({ root: join(import.meta.dirname, 'page'), dataDirectory: join(temporaryDirectory, 'data') })
   const config = mergeConfig(baseConfig, {
     configFile: false,
     logLevel: 'error',

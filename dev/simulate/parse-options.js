@@ -29,8 +29,7 @@ const FLAGS = {
   fps: { type: 'string', default: '30' },
   'log-profile': { type: 'boolean', default: false },
   matte: { type: 'boolean', default: false },
-  'kill-after-s': { type: 'string' },
-  help: { type: 'boolean', default: false }
+  'kill-after-s': { type: 'string' }
 }
 const DEFAULT_DURATION_S = 5
 
@@ -56,21 +55,14 @@ function parseFlags (args) {
   return flags
 }
 
-// Returns `{ options }` or `{ errorMessage }`. A relative path starts at `workingDirectory`.
+// Throws on an invalid argument. A relative path starts at `workingDirectory`.
 export function parseOptions (args, workingDirectory) {
-  try {
-    const flags = parseFlags(args)
-    return {
-      options: {
-        deviceCount: flags['device-count'],
-        durationS: flags['duration-s'] ?? DEFAULT_DURATION_S,
-        killAfterS: flags['kill-after-s'],
-        outputDirectory: resolve(workingDirectory, flags['output-directory']),
-        controls: { fps: flags.fps, logProfile: flags['log-profile'], matteOn: flags.matte },
-        isHelpRequested: flags.help
-      }
-    }
-  } catch (error) {
-    return { errorMessage: error.message }
+  const flags = parseFlags(args)
+  return {
+    deviceCount: flags['device-count'],
+    durationS: flags['duration-s'] ?? DEFAULT_DURATION_S,
+    killAfterS: flags['kill-after-s'],
+    outputDirectory: resolve(workingDirectory, flags['output-directory']),
+    controls: { fps: flags.fps, logProfile: flags['log-profile'], matteOn: flags.matte }
   }
 }

@@ -26,9 +26,9 @@ function printTable (rows) {
 export function printSavedTake (takes) {
   console.log(`\nSession ${takes[0].session.id} (simulated; First and Last are rigFrameIndex values)\n`)
   printTable(takes.map(({ session }) => describeTake(session)))
-  console.log(`\nPackages (check one with npm run verify -- PACKAGE):\n${takes.map(({ directory }) => directory).join('\n')}`)
+  console.log(`\nPackages (check one with npm run verify -- SESSION_DIR):\n${takes.map(({ directory }) => directory).join('\n')}`)
 }
 
 export function printInterruptedTake (directories) {
-  console.log(`\nSent SIGKILL to every phone. Interrupted packages (repair one with npm run recover -- PACKAGE):\n${directories.join('\n')}`)
+  console.log(`\nSent SIGKILL to every phone. Interrupted packages (repair one with npm run recover -- SESSION_DIR):\n${directories.join('\n')}`)
 }

@@ -1,7 +1,7 @@
 import { parseOptions } from '#dev/simulate/parse-options.js'
 
 test('every flag has a default', () => {
-  expect(parseOptions([], '/home').options).toMatchObject({ deviceCount: 4, durationS: 5, killAfterS: undefined, controls: { fps: 30 } })
+  expect(parseOptions([], '/home')).toMatchObject({ deviceCount: 4, durationS: 5, killAfterS: undefined, controls: { fps: 30 } })
 })
 
 test.each([
@@ -13,5 +13,5 @@ test.each([
   [['--duration-s', '2', '--kill-after-s', '2'], '--kill-after-s must be less than --duration-s'],
   [['--phones', '2'], "Unknown option '--phones'"]
 ])('%j is rejected', (args, expectedMessage) => {
-  expect(parseOptions(args, '/home').errorMessage).toContain(expectedMessage)
+  expect(() => parseOptions(args, '/home')).toThrow(expectedMessage)
 })

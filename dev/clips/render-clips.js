@@ -3,8 +3,9 @@
 
 import { execFileSync } from 'node:child_process'
 import { mkdirSync, writeFileSync } from 'node:fs'
-import { fileURLToPath } from 'node:url'
+import { join } from 'node:path'
 
+import { CLIPS_DIRECTORY } from './clips-directory.js'
 import { createMannequin } from './mannequin.js'
 import { createSceneCamera } from './scene-camera.js'
 
@@ -29,7 +30,7 @@ function encodeFrames ({ directory, frames, size, pixelFormat, outputs }) {
 }
 
 function renderAngle (angleIndex) {
-  const directory = fileURLToPath(new URL(`data/angle-${angleIndex}`, import.meta.url))
+  const directory = join(CLIPS_DIRECTORY, `angle-${angleIndex}`)
   for (const name of ['frames', 'depth', 'matte']) mkdirSync(`${directory}/${name}`, { recursive: true })
   const poses = Array.from({ length: FRAME_COUNT }, (_, frameIndex) => createMannequin(2 * Math.PI * frameIndex / FRAME_COUNT))
   const createCamera = (size, isSensorOriented = true) => createSceneCamera({ ...size, azimuth: AZIMUTHS[angleIndex], isSensorOriented })

@@ -7,9 +7,9 @@ import { PHONE_MODELS } from '#dev/simulator/phone-models.js'
 const FOLLOWER_MODELS = [PHONE_MODELS.iphone15Pro, PHONE_MODELS.iphone17Pro, PHONE_MODELS.iphone15, PHONE_MODELS.iphone13]
 const SYNC_DURATION_MS = 6000
 
-export async function requestToJoin ({ world, waitUntil }, leader, follower) {
+export async function requestToJoin ({ network, waitUntil }, leader, follower) {
   const { id, joinCode } = leader.getState().rig
-  const findRig = () => world.network.getRigs().find(({ rigId }) => rigId === id)
+  const findRig = () => network.getRigs().find(({ rigId }) => rigId === id)
   await waitUntil(findRig)
   await follower.dispatch(joinRig({ rig: findRig(), joinCode }))
   await waitUntil(() => follower.getState().rig.connection === 'waiting')
@@ -42,9 +42,4 @@ export async function stopRecording ({ advanceTime, waitUntil }, phone) {
   await phone.dispatch(stopTake())
   await waitUntil(() => phone.getState().capture.take.status === 'idle')
   await advanceTime(500)
-}
-
-export async function recordTake (api, phone, durationMs) {
-  await startRecording(api, phone, durationMs)
-  await stopRecording(api, phone)
 }

@@ -3,9 +3,9 @@
 import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
 
+import { CLIPS_DIRECTORY } from '#dev/clips/clips-directory.js'
 import { CLIP_ANGLE_COUNT, loadClip } from '#dev/simulator/clip-loader.js'
 
-const CLIPS_DIRECTORY = join(import.meta.dirname, '../clips/data')
 const clipPromises = []
 
 // Phones take the angles in turn.

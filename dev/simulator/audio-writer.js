@@ -9,6 +9,7 @@ const HEADER_BYTES = 44
 const PRE_ROLL_NS = 20 * NS_PER_MS
 const BUFFER_SAMPLE_COUNT = SAMPLE_RATE_HZ / 10
 
+// Independent of the app's encoder, as the native recorder's is, so that Verify compares two implementations.
 function encodeHeader (dataBytes) {
   const header = Buffer.alloc(HEADER_BYTES)
   header.write('RIFF', 0)

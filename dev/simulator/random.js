@@ -16,6 +16,7 @@ export function createRandom (seed) {
   return {
     getUint32,
     getFraction,
+    pickItem: (items) => items[getUint32() % items.length],
     getUniform: (minimum, maximum) => minimum + getFraction() * (maximum - minimum),
     getGaussian: () => Math.sqrt(-2 * Math.log(getFraction())) * Math.cos(2 * Math.PI * getFraction())
   }

@@ -3,7 +3,7 @@ import { join } from 'node:path'
 
 import { NS_PER_S } from '#core/common/units.js'
 import { getImageFile } from '#core/sessions/package-layout.js'
-import { createTemporaryDirectory, probeStream, readJsonLines, runScript, runSimulation } from '#test/support/simulate-command.js'
+import { createTemporaryDirectory, probeStream, runScript, runSimulation } from '#test/support/simulate-command.js'
 
 const rootDirectory = createTemporaryDirectory()
 afterAll(() => rmSync(rootDirectory, { recursive: true }))
@@ -42,7 +42,7 @@ describe('a 10 s Solo take', () => {
   })
 
   test('has audio from before the first frame until after the last', async () => {
-    const [{ rigTimeNs: audioStartNs }] = readJsonLines(join(take.mediaDirectory, 'audio.jsonl'))
+    const [{ rigTimeNs: audioStartNs }] = take.readLines('audio.jsonl')
     const { duration, stderr } = await probeStream(join(take.mediaDirectory, 'audio.wav'))
     expect(stderr).toBe('')
     expect(audioStartNs).toBeLessThanOrEqual(frames[0].rigTimeNs)

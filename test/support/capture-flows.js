@@ -2,7 +2,8 @@
 
 import { fireEvent } from '@testing-library/react-native'
 
-import { getSessionsDirectory, listPackageNames, readSessionFile } from '#test/support/session-flows.js'
+import { readPackage } from '#test/support/read-package.js'
+import { getSessionsDirectory, listPackageNames } from '#test/support/session-flows.js'
 
 export const RIG_NAME = 'Studio A'
 
@@ -96,10 +97,7 @@ export async function rotateToLandscape (world, phone) {
 export function readSinglePackage (world, phone) {
   const packageNames = listPackageNames(world, phone)
   expect(packageNames).toHaveLength(1)
-  const directory = `${getSessionsDirectory(phone)}/${packageNames[0]}`
-  return { directory, session: readSessionFile(world, directory) }
+  return readPackage(world.fs, `${getSessionsDirectory(phone)}/${packageNames[0]}`)
 }
 
-export function readFrameIndex (world, { directory, session }) {
-  return world.fs.readFileSync(`${directory}/${session.deviceId}/frames.jsonl`, 'utf8').trim().split('\n').map((line) => JSON.parse(line))
-}
+export const readFrameIndex = (world, { directory }) => readPackage(world.fs, directory).readFrames()

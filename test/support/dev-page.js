@@ -2,11 +2,12 @@
 
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
-import { readdirSync, rmSync } from 'node:fs'
+import fs, { readdirSync, rmSync } from 'node:fs'
 import { join } from 'node:path'
 
 import { launchChromium } from '#dev/screenshots/launch-chromium.js'
-import { PROJECT_DIRECTORY, createTemporaryDirectory, readPackage } from '#test/support/simulate-command.js'
+import { readPackage } from '#test/support/read-package.js'
+import { PROJECT_DIRECTORY, createTemporaryDirectory } from '#test/support/simulate-command.js'
 
 const ACTION_TIMEOUT_MS = 60000
 const VITE_ARGUMENTS = ['node_modules/vite/bin/vite.js', '--config', 'dev/browser/vite.config.js', '--port', '0']
@@ -68,7 +69,7 @@ function createPhoneHandle ({ page, dataDirectory, phoneNumber }) {
     waitForRecordedSeconds: (minimumS) => screen.getByRole('timer').getByText(createTimerPattern(minimumS)).waitFor(),
     pressSwitch: (name) => panel.getByRole('button', { name }).click(),
     waitForText: (text) => screen.getByText(text).filter({ visible: true }).first().waitFor(),
-    readPackages: () => readdirSync(sessionsDirectory).map((name) => readPackage(join(sessionsDirectory, name)))
+    readPackages: () => readdirSync(sessionsDirectory).map((name) => readPackage(fs, join(sessionsDirectory, name)))
   }
 }
 

@@ -10,7 +10,7 @@ import { createTestWorld } from './test-world.js'
 
 const [seed, runCount] = process.argv.slice(2).map(Number)
 const random = createRandom(seed)
-const pick = (items) => items[random.getUint32() % items.length]
+const { pickItem } = random
 
 const REPLACEMENTS = [
   null, true, 0, -1, 0.5, 6e7, -6e7, 1e15, -1e15, 2 ** 53 - 1, 1e308, '', ' ', '../..', '__proto__', '\u0000', '😀'.repeat(32), 'x'.repeat(5000), [], [[]], {},
@@ -18,14 +18,14 @@ const REPLACEMENTS = [
 ]
 
 // Replaces or removes one value at any depth.
-function mutate (value) {
+function mutateValue (value) {
   const keys = value !== null && typeof value === 'object' ? Object.keys(value) : []
-  if (keys.length === 0 || random.getFraction() < 0.05) return random.getFraction() < 0.1 ? undefined : pick(REPLACEMENTS)
-  const key = pick(keys)
-  return Object.assign(Array.isArray(value) ? [...value] : { ...value }, { [key]: mutate(value[key]) })
+  if (keys.length === 0 || random.getFraction() < 0.05) return random.getFraction() < 0.1 ? undefined : pickItem(REPLACEMENTS)
+  const key = pickItem(keys)
+  return Object.assign(Array.isArray(value) ? [...value] : { ...value }, { [key]: mutateValue(value[key]) })
 }
 
-const pickMutatedMessage = (messagesByType) => mutate(pick(pick(Object.values(messagesByType)))) ?? null
+const pickMutatedMessage = (messagesByType) => mutateValue(pickItem(pickItem(Object.values(messagesByType)))) ?? null
 
 // The corpus is the traffic of a real take with a still, grouped by type so that rare types are drawn as often as pings.
 async function recordCorpus () {
@@ -63,7 +63,7 @@ async function fuzzLeader (messagesByType) {
   for (let index = 0; index < runCount; index++) {
     if (connection.isClosed) {
       connection = await connectToLeader(world, leader, peer)
-      const request = random.getFraction() < 0.8 ? createRejoinRequest(leader, token) : mutate(createJoinRequest(leader)) ?? null
+      const request = random.getFraction() < 0.8 ? createRejoinRequest(leader, token) : mutateValue(createJoinRequest(leader)) ?? null
       connection.send(request)
     }
     const message = pickMutatedMessage({ ...messagesByType, leave: [{ t: 'status' }] })

@@ -33,8 +33,8 @@ function joinAgain ({ world, leader, follower }) {
 }
 
 // The simulator reorders a phone's events when two of its sleeps overlap.
-function sleepOnce ({ phone, pick }) {
-  const durationMs = pick([500, 6000])
+function sleepOnce ({ phone, pickItem }) {
+  const durationMs = pickItem([500, 6000])
   if (!sleptPhones.has(phone)) phone.sleep(durationMs)
   sleptPhones.add(phone)
 }
@@ -44,21 +44,21 @@ const STEPS = [
   [14, ({ leader }) => { pressRecord(leader) }],
   [7, ({ leader }) => leader.store.dispatch(stopTake())],
   [4, ({ leader }) => leader.store.dispatch(captureStill())],
-  [4, ({ leader, pick }) => leader.store.dispatch(updateControls(pick(CONTROL_CHANGES)))],
+  [4, ({ leader, pickItem }) => leader.store.dispatch(updateControls(pickItem(CONTROL_CHANGES)))],
   [1, ({ follower }) => follower.store.dispatch(stopTake())],
   [4, ({ phone }) => phone.setWifi(false)],
   [7, ({ phone }) => phone.setWifi(true)],
   [3, ({ phone }) => phone.dropConnections()],
-  [3, ({ phone, pick }) => phone.delayDelivery(pick([200, 600, 2500]))],
-  [2, ({ phone, pick }) => phone.setLatencyMs(pick([0, 40, 400]))],
-  [2, ({ phone, pick }) => phone.interruptCamera(pick(['call', 'error']))],
+  [3, ({ phone, pickItem }) => phone.delayDelivery(pickItem([200, 600, 2500]))],
+  [2, ({ phone, pickItem }) => phone.setLatencyMs(pickItem([0, 40, 400]))],
+  [2, ({ phone, pickItem }) => phone.interruptCamera(pickItem(['call', 'error']))],
   [3, ({ phone }) => phone.resumeCamera()],
-  [2, ({ phone, pick }) => phone.setGenlockSignal(pick([null, { fps: 30 }, { fps: 25 }]))],
+  [2, ({ phone, pickItem }) => phone.setGenlockSignal(pickItem([null, { fps: 30 }, { fps: 25 }]))],
   [1, sleepOnce],
-  [3, ({ phone, pick }) => phone.setAppState(pick(['background', 'active', 'active']))],
-  [3, ({ phone, pick }) => phone.setThermal(pick(['nominal', 'nominal', 'serious', 'critical']))],
-  [2, ({ phone, pick }) => phone.setFreeBytes(pick([AMPLE_FREE_BYTES, 1e9, 5e7]))],
-  [3, ({ phone, pick }) => phone.failWritesFrom(pick([null, null, 1, 40]))],
+  [3, ({ phone, pickItem }) => phone.setAppState(pickItem(['background', 'active', 'active']))],
+  [3, ({ phone, pickItem }) => phone.setThermal(pickItem(['nominal', 'nominal', 'serious', 'critical']))],
+  [2, ({ phone, pickItem }) => phone.setFreeBytes(pickItem([AMPLE_FREE_BYTES, 1e9, 5e7]))],
+  [3, ({ phone, pickItem }) => phone.failWritesFrom(pickItem([null, null, 1, 40]))],
   [1, ({ phone }) => phone.failWriter()],
   [1, ({ phone }) => phone.relaunch()],
   [1, ({ follower }) => follower.relaunch()],
@@ -109,15 +109,14 @@ function findTimingProblems (world, phone) {
 
 // Resolves with the problems found, and the number of packages that the schedule itself produced.
 export async function runRandomSchedule (seed) {
-  const random = createRandom(seed)
-  const pick = (items) => items[random.getUint32() % items.length]
+  const { pickItem } = createRandom(seed)
   const world = createTestWorld({ seed })
-  const phones = await createRig(world, { followers: [{ model: PHONE_MODELS.iphone15Pro }, { model: pick(Object.values(PHONE_MODELS)) }] })
+  const phones = await createRig(world, { followers: [{ model: PHONE_MODELS.iphone15Pro }, { model: pickItem(Object.values(PHONE_MODELS)) }] })
   const [leader, ...followers] = phones
 
   for (let index = 0; index < STEP_COUNT; index++) {
-    await pick(STEPS)({ world, leader, pick, phone: pick(phones), follower: pick(followers) })
-    await world.advanceTime(pick(STEP_DELAYS_MS))
+    await pickItem(STEPS)({ world, leader, pickItem, phone: pickItem(phones), follower: pickItem(followers) })
+    await world.advanceTime(pickItem(STEP_DELAYS_MS))
   }
   await removeFaults(world, phones)
   const packageCount = phones.flatMap((phone) => readPackages(world, phone)).length

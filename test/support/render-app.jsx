@@ -4,10 +4,12 @@
 import { act, fireEvent, render, within } from '@testing-library/react-native'
 import { View } from 'react-native'
 
+import { createPolling } from '#dev/simulator/polling.js'
 import { createTestWorld } from '#test/support/test-world.js'
 import { App } from '#views/app.jsx'
 
 const STEP_MS = 100
+const DEFAULT_TIMEOUT_MS = 10000
 const SAFE_AREA_METRICS = { frame: { x: 0, y: 0, width: 393, height: 852 }, insets: { top: 59, right: 0, bottom: 34, left: 0 } }
 
 const CameraPreview = (props) => <View testID='camera-preview' {...props} />
@@ -41,19 +43,7 @@ export function createAppWorld (options = {}) {
     } while (remainingMs > 0)
   }
 
-  async function waitUntil (predicate, { timeoutMs = 10000 } = {}) {
-    for (let elapsedMs = 0; !predicate(); elapsedMs += STEP_MS) {
-      if (elapsedMs >= timeoutMs) throw new Error(`waitUntil timed out after ${timeoutMs} ms: ${predicate}`)
-      await advanceTime(STEP_MS)
-    }
-  }
-
-  async function runUntilSettled (promise, waitOptions) {
-    let isSettled = false
-    Promise.allSettled([promise]).then(() => { isSettled = true })
-    await waitUntil(() => isSettled, waitOptions)
-    return promise
-  }
+  const { waitUntil, runUntilSettled } = createPolling({ advanceTime, stepMs: STEP_MS, defaultTimeoutMs: DEFAULT_TIMEOUT_MS })
 
   // For a change from outside the app, such as a fault, that reaches the screen at once.
   async function perform (runChange) {
@@ -82,7 +72,6 @@ export function createAppWorld (options = {}) {
 
     return {
       screen,
-      getState: () => phone.store.getState(),
       dispatch: async (action) => runUntilSettled((await act(async () => ({ result: phone.store.dispatch(action) }))).result),
       findByRole,
       findByText: (text, waitOptions) => findElement(() => screen.queryAllByText(text), () => screen.getByText(text), waitOptions),

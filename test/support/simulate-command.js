@@ -1,9 +1,11 @@
 // Runs the project's commands as a user would, and reads the packages that `npm run simulate` writes.
 
 import { execFile } from 'node:child_process'
-import { mkdtempSync, readFileSync, readdirSync } from 'node:fs'
+import fs, { mkdtempSync, readdirSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
+
+import { readPackage } from './read-package.js'
 
 export const PROJECT_DIRECTORY = join(import.meta.dirname, '../..')
 
@@ -24,19 +26,11 @@ export async function probeStream (path) {
   return { ...JSON.parse(stdout).streams[0], stderr }
 }
 
-export const readJsonLines = (path) => readFileSync(path, 'utf8').trimEnd().split('\n').map((line) => JSON.parse(line))
-
-export function readPackage (directory) {
-  const session = JSON.parse(readFileSync(join(directory, 'session.json'), 'utf8'))
-  const mediaDirectory = join(directory, session.deviceId)
-  return { directory, mediaDirectory, session, readFrames: () => readJsonLines(join(mediaDirectory, 'frames.jsonl')) }
-}
-
 // Returns the packages of all phones, the leader's first.
 export async function runSimulation (outputDirectory, args) {
   const { exitCode, stdout, stderr } = await runScript('simulate', ['--output-directory', outputDirectory, ...args])
   if (exitCode !== 0 || stderr !== '') throw new Error(`npm run simulate ended with exit code ${exitCode}:\n${stdout}${stderr}`)
   return readdirSync(outputDirectory).sort()
     .map((phoneName) => join(outputDirectory, phoneName, 'Sessions'))
-    .flatMap((sessionsDirectory) => readdirSync(sessionsDirectory).map((name) => readPackage(join(sessionsDirectory, name))))
+    .flatMap((sessionsDirectory) => readdirSync(sessionsDirectory).map((name) => readPackage(fs, join(sessionsDirectory, name))))
 }

@@ -4,17 +4,14 @@
 import { memfs } from 'memfs'
 
 import { createNodeFileSystem } from '#cli/node-file-system.js'
-import { launchApp } from '#core/app/app-actions.js'
-import { createStore } from '#core/store.js'
 import { readClip } from '#dev/simulate/read-clip.js'
 import { PHONE_MODELS } from '#dev/simulator/phone-models.js'
 import { createRandom } from '#dev/simulator/random.js'
 import { createSimulatedPhone } from '#dev/simulator/simulated-phone.js'
+import { initializePermissions, startApp } from '#dev/simulator/start-app.js'
 import { createVirtualScheduler } from '#dev/simulator/virtual-scheduler.js'
 import { createInMemoryNetwork } from '#test/fakes/in-memory-network.js'
 import { createRawPeer } from '#test/fakes/raw-peer.js'
-
-const GRANTED_PERMISSIONS = { camera: 'granted', microphone: 'granted', localNetwork: 'granted' }
 
 // `networkProfile` is a value of NETWORK_PROFILES. With node:fs as `fs`, pass a temporary `rootDirectory`.
 export function createTestWorld ({ seed = 1, networkProfile, fs = memfs().fs, rootDirectory = '/phones' } = {}) {
@@ -34,20 +31,17 @@ export function createTestWorld ({ seed = 1, networkProfile, fs = memfs().fs, ro
     const skewRampPpmPerMinute = phoneIndex === 0 ? 0 : networkProfile?.skewRampPpmPerMinute
     const clip = await readClip(phoneIndex)
     const phone = createSimulatedPhone({ scheduler, network, model, fileSystem, clip, skewRampPpmPerMinute, seed: random.getUint32(), ...phoneOptions })
-    for (const [name, status] of Object.entries({ ...GRANTED_PERMISSIONS, ...permissions })) phone.setPermission(name, status)
+    initializePermissions(phone, permissions)
     phones.push(phone)
     return Object.assign(phone, { documentsDirectory })
   }
 
-  // A phone with the app launched. `platformOverrides(platform)` returns the parts of the platform to replace.
+  // A phone with the app launched. `platformOverrides` goes to startApp.
   async function addPhone ({ platformOverrides, ...options } = {}) {
     const phone = await createPhone(options)
-    phone.relaunch = async () => {
-      const platform = phone.launch()
-      phone.platform = { ...platform, ...platformOverrides?.(platform) }
-      phone.store = createStore(phone.platform)
-      await scheduler.runUntilSettled(phone.store.dispatch(launchApp()))
-    }
+    phone.relaunch = () => scheduler.runUntilSettled(startApp(phone, platformOverrides))
+    phone.dispatch = (action) => scheduler.runUntilSettled(phone.store.dispatch(action))
+    phone.getState = () => phone.store.getState()
     await phone.relaunch()
     return phone
   }

@@ -1,12 +1,11 @@
 // Simulated phones in a browser: one virtual scheduler, one in-memory network, and storage on the dev server's disk.
 
-import { launchApp } from '#core/app/app-actions.js'
 import { NS_PER_MS } from '#core/common/units.js'
-import { createStore } from '#core/store.js'
 import { CLIP_ANGLE_COUNT } from '#dev/simulator/clip-loader.js'
 import { PHONE_MODELS } from '#dev/simulator/phone-models.js'
 import { createRandom } from '#dev/simulator/random.js'
 import { createSimulatedPhone } from '#dev/simulator/simulated-phone.js'
+import { initializePermissions, startApp } from '#dev/simulator/start-app.js'
 import { createVirtualScheduler } from '#dev/simulator/virtual-scheduler.js'
 import { createInMemoryNetwork } from '#test/fakes/in-memory-network.js'
 
@@ -15,7 +14,6 @@ import { createRemoteStorage } from './remote-storage.js'
 import { yieldToEventLoop } from './yield-to-event-loop.js'
 
 const YIELD_INTERVAL_NS = 4 * NS_PER_MS
-const GRANTED_PERMISSIONS = { camera: 'granted', microphone: 'granted', localNetwork: 'granted' }
 const DISPLAY_NAMES = [
   'Front', 'Left', 'Right', 'Back', 'Front high', 'Left high', 'Right high', 'Back high',
   'Front low', 'Left low', 'Right low', 'Back low', 'Front wide', 'Left wide', 'Right wide', 'Back wide'
@@ -48,7 +46,6 @@ export function createBrowserWorld ({ seed, getUtcMs, isPreviewFrozen = false })
   let launchCount = 0
 
   // Returns a simulated phone whose app has not been launched. `relaunch` sets its `platform`, `store` and `app`.
-  // `platformOverrides(platform)` returns the parts of the platform to replace.
   async function createPhone ({ phoneIndex, documentsDirectory, model = PHONE_MODELS.iphone17Pro, permissions, platformOverrides, ...phoneOptions }) {
     const phoneSeed = random.getUint32()
     const angleIndex = phoneIndex % CLIP_ANGLE_COUNT
@@ -57,14 +54,12 @@ export function createBrowserWorld ({ seed, getUtcMs, isPreviewFrozen = false })
     await fileSystem.makeDirectory(documentsDirectory)
 
     const phone = createSimulatedPhone({ scheduler, network, model, fileSystem, clip, seed: phoneSeed, displayName: getDefaultDisplayName(phoneIndex), ...phoneOptions })
-    for (const [name, status] of Object.entries({ ...GRANTED_PERMISSIONS, ...permissions })) phone.setPermission(name, status)
+    initializePermissions(phone, permissions)
 
     function relaunch () {
-      const platform = phone.launch()
-      phone.platform = { ...platform, ...platformOverrides?.(platform) }
-      phone.store = createStore(phone.platform)
+      const launchPromise = startApp(phone, platformOverrides)
       phone.app = { store: phone.store, platform: phone.platform, launchId: ++launchCount, footage, getPreviewState: phone.getPreviewState }
-      return phone.store.dispatch(launchApp())
+      return launchPromise
     }
 
     return Object.assign(phone, { fileSystem, documentsDirectory, relaunch })

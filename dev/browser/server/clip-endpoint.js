@@ -2,11 +2,10 @@
 
 import { readFileSync, readdirSync, statSync } from 'node:fs'
 import { join } from 'node:path'
-import { fileURLToPath } from 'node:url'
+
+import { CLIPS_DIRECTORY } from '#dev/clips/clips-directory.js'
 
 import { serializeMessage } from '../platform/message-codec.js'
-
-const CLIPS_DIRECTORY = fileURLToPath(new URL('../../clips/data', import.meta.url))
 
 function readClipFiles (directory) {
   const paths = readdirSync(directory, { recursive: true }).filter((path) => statSync(join(directory, path)).isFile())

@@ -1,6 +1,7 @@
 // What a scenario receives. Time is virtual: it passes only inside these functions. docs/simulator.md describes them.
 
 import { createBrowserWorld } from '#dev/browser/platform/browser-world.js'
+import { createPolling } from '#dev/simulator/polling.js'
 
 const STEP_MS = 50
 const DEFAULT_TIMEOUT_MS = 20000
@@ -20,20 +21,7 @@ export function createScenarioApi ({ rootDirectory, driver, showPhone }) {
     }
   }
 
-  async function waitUntil (predicate, { timeoutMs = DEFAULT_TIMEOUT_MS } = {}) {
-    for (let elapsedMs = 0; !predicate(); elapsedMs += STEP_MS) {
-      if (elapsedMs >= timeoutMs) throw new Error(`waitUntil: still false after ${timeoutMs} ms of virtual time: ${predicate}`)
-      await advanceTime(STEP_MS)
-    }
-  }
-
-  async function runUntilSettled (promise) {
-    let isSettled = false
-    Promise.allSettled([promise]).then(() => { isSettled = true })
-    await advanceTime(0)
-    await waitUntil(() => isSettled)
-    return promise
-  }
+  const { waitUntil, runUntilSettled } = createPolling({ advanceTime, stepMs: STEP_MS, defaultTimeoutMs: DEFAULT_TIMEOUT_MS })
 
   function show (phone) {
     shownPhone = phone
@@ -61,7 +49,7 @@ export function createScenarioApi ({ rootDirectory, driver, showPhone }) {
   }
 
   return {
-    world,
+    network: world.network,
     addPhone,
     show,
     advanceTime,

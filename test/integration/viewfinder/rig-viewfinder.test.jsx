@@ -42,7 +42,7 @@ describe('in a rig of two', () => {
   test('the control sheet names the phone that records no log', async () => {
     await leader.press('Format')
     await leader.press('Log profile', { role: 'switch' })
-    expect(await leader.findByText('1 of 2 phones can record log Off on Left')).toBeOnTheScreen()
+    expect(await leader.findByText('1 of 2 phones can record log Not recorded on Left')).toBeOnTheScreen()
   })
 
   test('a join request is admitted from the viewfinder', async () => {

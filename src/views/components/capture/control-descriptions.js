@@ -56,5 +56,5 @@ export function describeOption (name, controls, phones) {
   if (phones.length === 1) return labels.purpose
 
   const supportText = `${supportingCount} of ${phones.length} phones ${labels.supportText}`
-  return inactivePhones.length === 0 ? supportText : `${supportText}\nOff on ${formatList(inactivePhones.map(({ device }) => device.displayName))}`
+  return inactivePhones.length === 0 ? supportText : `${supportText}\nNot recorded on ${formatList(inactivePhones.map(({ device }) => device.displayName))}`
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { CONTROL_HEIGHT, SPACING } from '#styles/spacing.js'
-import { ReadoutText } from '#views/components/capture/readout-text.jsx'
+import { READOUT_FONT_SCALE, ReadoutText } from '#views/components/capture/readout-text.jsx'
 import { Badge } from '#views/components/common/badge.jsx'
 import { SyncBadge } from '#views/components/common/sync-badge.jsx'
 import { Touchable } from '#views/components/common/touchable.jsx'
@@ -30,10 +30,11 @@ function StandalonePanel ({ isVertical }) {
 }
 
 const Figure = memo(function Figure ({ label, value, color, isInline }) {
+  const isLong = value.length > MAX_LARGE_FIGURE_LENGTH
   return (
     <View style={isInline ? styles.inlineFigure : styles.stackedFigure}>
       <ReadoutText variant='label' color='textSecondary' maxFontSizeMultiplier={1}>{label}</ReadoutText>
-      <ReadoutText variant={isInline || value.length > MAX_LARGE_FIGURE_LENGTH ? 'detailBold' : 'bodyBold'} color={color}>{value}</ReadoutText>
+      <ReadoutText variant={isInline || isLong ? 'detailBold' : 'bodyBold'} color={color} maxFontSizeMultiplier={isLong ? 1 : READOUT_FONT_SCALE}>{value}</ReadoutText>
     </View>
   )
 })

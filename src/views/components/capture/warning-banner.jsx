@@ -19,15 +19,17 @@ import { Touchable } from '#views/components/common/touchable.jsx'
 import { formatCount } from '#views/format/number-format.js'
 
 const ERROR_KINDS = ['lostDevice', 'takeFailed']
+// In the banner, a longer message is set smaller, so that it covers less of the preview.
+const MAX_LARGE_MESSAGE_LENGTH = 72
 
 const getWarningColor = ({ kind }) => ERROR_KINDS.includes(kind) ? 'error' : 'warning'
 
-function WarningRow ({ warning, style }) {
+function WarningRow ({ warning, textVariant = 'detail', style }) {
   const dispatch = useDispatch()
   return (
     <View style={[styles.row, style]}>
       <Icon name='warning' size={16} color={getWarningColor(warning)} />
-      <Text variant='detail' accessibilityRole='alert' style={styles.message}>{warning.message}</Text>
+      <Text variant={textVariant} accessibilityRole='alert' style={styles.message}>{warning.message}</Text>
       <IconButton icon='close' iconSize={14} label='Dismiss' onPress={() => dispatch(warningDismissed(warning.key))} />
     </View>
   )
@@ -53,7 +55,7 @@ function Warnings ({ warnings }) {
   const hiddenCount = warnings.length - 1
   return (
     <View style={[styles.banner, { borderColor, backgroundColor: theme.surface }]}>
-      <WarningRow warning={warnings[0]} style={styles.bannerRow} />
+      <WarningRow warning={warnings[0]} textVariant={warnings[0].message.length > MAX_LARGE_MESSAGE_LENGTH ? 'caption' : 'detail'} style={styles.bannerRow} />
       {hiddenCount > 0 && (
         <Touchable accessibilityLabel={formatCount(hiddenCount, 'more warning')} onPress={() => setIsSheetOpen(true)} style={[styles.moreButton, { borderColor }]}>
           <ReadoutText variant='detailBold'>+{hiddenCount}</ReadoutText>

@@ -56,9 +56,8 @@ export function SyncReportRow ({ session, device, metric, scale, onPress }) {
       style={styles.row}
     >
       <View style={styles.textLine}>
-        <Text variant='detailBold' style={styles.name}>
-          {device.displayName} <Text variant='caption' color={summary.color}>{summary.label}</Text>
-        </Text>
+        <Text variant='detailBold' style={styles.name}>{device.displayName}</Text>
+        <Text variant='caption' color={summary.color}>{summary.label}</Text>
         <Text variant='detail' color={measurement ? 'text' : 'textSecondary'} style={styles.value}>
           {valueText}{boundText && <Text variant='caption' color='textSecondary'> {boundText}</Text>}
         </Text>
@@ -70,7 +69,7 @@ export function SyncReportRow ({ session, device, metric, scale, onPress }) {
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'center', gap: SPACING.xxs, paddingVertical: 6 },
-  textLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  textLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   name: { flexShrink: 1 },
   value: { marginLeft: 'auto' },
   plot: { height: SPACING.md, justifyContent: 'center' },

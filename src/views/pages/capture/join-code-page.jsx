@@ -78,7 +78,7 @@ export function JoinCodePage ({ navigation, route }) {
       <Text variant='title' accessibilityRole='header'>{rig.rigName}</Text>
       <TextField
         label='Join code'
-        hint='The leader shows it on its screen.'
+        hint={`The ${JOIN_CODE_LENGTH} digits on the leader’s screen.`}
         error={isCodeWrong ? `${JOIN_ERRORS.wrongCode.title}. ${JOIN_ERRORS.wrongCode.message}` : formatError}
         variant='hero'
         value={joinCode}

@@ -2,7 +2,7 @@
 
 import { updateControls } from '#core/camera/camera-actions.js'
 import { captureStill, confirmTake, leaveCaptureMode, startSolo, startTake, stopTake } from '#core/capture/capture-actions.js'
-import { NS_PER_S } from '#core/common/units.js'
+import { NS_PER_MS, NS_PER_S } from '#core/common/units.js'
 import { admitDevice, joinRig, removeDevice } from '#core/rig/rig-actions.js'
 import { PHONE_MODELS } from '#dev/simulator/phone-models.js'
 import { createRandom } from '#dev/simulator/random.js'
@@ -13,14 +13,13 @@ import { createTestWorld } from './test-world.js'
 
 const STEP_COUNT = 30
 const STEP_DELAYS_MS = [0, 0, 30, 150, 400, 900, 3500]
+const SLEEP_DURATIONS_MS = [500, 6000]
 const CONTROL_CHANGES = [
   { fps: 24 }, { fps: 30 }, { fps: 60 }, { logProfile: true }, { logProfile: false }, { parityLocked: true }, { iso: 200 }, { evBias: 1 }, { depthOn: false }
 ]
 // The grid can move by half a period during a take, and an unaligned frame is up to half a period from it.
 const MAX_INDEX_ERROR = 1.1
 const AMPLE_FREE_BYTES = 64e9
-
-const sleptPhones = new WeakSet()
 
 async function pressRecord ({ store }) {
   await store.dispatch(startTake())
@@ -32,11 +31,10 @@ function joinAgain ({ world, leader, follower }) {
   if (rig && getState(follower).capture.mode === null) follower.store.dispatch(joinRig({ rig, joinCode: getState(leader).rig.joinCode }))
 }
 
-// The simulator reorders a phone's events when two of its sleeps overlap.
-function sleepOnce ({ phone, pickItem }) {
-  const durationMs = pickItem([500, 6000])
-  if (!sleptPhones.has(phone)) phone.sleep(durationMs)
-  sleptPhones.add(phone)
+function putToSleep ({ world, phone, pickItem, wakeTimesNs }) {
+  const durationMs = pickItem(SLEEP_DURATIONS_MS)
+  wakeTimesNs.set(phone, world.scheduler.getTimeNs() + durationMs * NS_PER_MS)
+  phone.sleep(durationMs)
 }
 
 // Each is [weight, step]. A step does not wait for what it starts, so steps overlap.
@@ -52,9 +50,9 @@ const STEPS = [
   [3, ({ phone, pickItem }) => phone.delayDelivery(pickItem([200, 600, 2500]))],
   [2, ({ phone, pickItem }) => phone.setLatencyMs(pickItem([0, 40, 400]))],
   [2, ({ phone, pickItem }) => phone.interruptCamera(pickItem(['call', 'error']))],
-  [3, ({ phone }) => phone.resumeCamera()],
+  [3, ({ phone }) => phone.getConditions().appState === 'active' && phone.resumeCamera()],
   [2, ({ phone, pickItem }) => phone.setGenlockSignal(pickItem([null, { fps: 30 }, { fps: 25 }]))],
-  [1, sleepOnce],
+  [1, putToSleep],
   [3, ({ phone, pickItem }) => phone.setAppState(pickItem(['background', 'active', 'active']))],
   [3, ({ phone, pickItem }) => phone.setThermal(pickItem(['nominal', 'nominal', 'serious', 'critical']))],
   [2, ({ phone, pickItem }) => phone.setFreeBytes(pickItem([AMPLE_FREE_BYTES, 1e9, 5e7]))],
@@ -113,11 +111,16 @@ export async function runRandomSchedule (seed) {
   const world = createTestWorld({ seed })
   const phones = await createRig(world, { followers: [{ model: PHONE_MODELS.iphone15Pro }, { model: pickItem(Object.values(PHONE_MODELS)) }] })
   const [leader, ...followers] = phones
+  // A sleeping phone gets no fault: its camera cannot run, nor its app become active, while its clock is paused.
+  const wakeTimesNs = new Map()
+  const isAwake = (phone) => world.scheduler.getTimeNs() > (wakeTimesNs.get(phone) ?? -Infinity)
 
   for (let index = 0; index < STEP_COUNT; index++) {
-    await pickItem(STEPS)({ world, leader, pickItem, phone: pickItem(phones), follower: pickItem(followers) })
+    const [runStep, phone, follower] = [pickItem(STEPS), pickItem(phones), pickItem(followers)]
+    if (isAwake(phone)) await runStep({ world, leader, pickItem, phone, follower, wakeTimesNs })
     await world.advanceTime(pickItem(STEP_DELAYS_MS))
   }
+  await world.waitUntil(() => phones.every(isAwake))
   await removeFaults(world, phones)
   const packageCount = phones.flatMap((phone) => readPackages(world, phone)).length
   const problems = await findPhonesThatCannotRecord(world, phones)

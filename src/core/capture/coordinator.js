@@ -45,6 +45,11 @@ export function createCoordinator ({ services, rig, roster }) {
     frameTiming.setGridPeriod(selectPeriodNs({ fps, minFrameDurationsNs }))
   }
 
+  // A leader that has dropped out of a take can resume at another phase, and the phones that record must not follow it.
+  function updateGridFixed () {
+    frameTiming.setGridFixed(takes.getActiveTake()?.hasLocalEnded() ?? false)
+  }
+
   function showReport (deviceId, report) {
     warningList.addReport(deviceId, report)
     stills.addReport(deviceId, report)
@@ -54,6 +59,7 @@ export function createCoordinator ({ services, rig, roster }) {
     showReport(getState().settings.deviceId, report)
     if (report.type !== 'take') return
     takes.findTake(report.sessionId).markLocalEnded()
+    updateGridFixed()
     publishReadouts()
   })
 
@@ -76,6 +82,7 @@ export function createCoordinator ({ services, rig, roster }) {
   function update (phones) {
     const take = takes.getActiveTake()
     localCapture.update(phones[0].status)
+    updateGridFixed()
     if (take === null) {
       updateGridPeriod()
       return

@@ -71,6 +71,7 @@ export function createRigTake ({ platform, localCapture, members, command }) {
     handleMemberConnected,
     getRecordingMembers: () => [...unreportedMembers],
     isComplete: () => hasLocalEnded && unreportedMembers.size === 0,
+    hasLocalEnded: () => hasLocalEnded,
     markLocalEnded: () => { hasLocalEnded = true },
     // The member has reported, or is no longer in the rig.
     releaseMember: (member) => { unreportedMembers.delete(member) }

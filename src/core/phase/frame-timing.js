@@ -25,6 +25,7 @@ export function createFrameTiming ({ platform: { camera, clock, recorder }, came
   let tracker = null
   let steering = null
   let isSensorUnresponsive = false
+  let isGridFixed = false
 
   const getRigTimeNs = () => mapping && toRigTimeNs(mapping, clock.getHostTimeNs())
   const isGridSource = () => role === 'solo' || (role === 'leader' && (genlockController.isFollowing() || isSensorUnresponsive))
@@ -48,6 +49,7 @@ export function createFrameTiming ({ platform: { camera, clock, recorder }, came
   }
 
   function trackGrid (startsNs) {
+    if (isGridFixed) return
     tracker ??= createGridTracker(grid)
     tracker.addExposureStarts(startsNs)
     grid = tracker.getGrid()
@@ -119,6 +121,11 @@ export function createFrameTiming ({ platform: { camera, clock, recorder }, came
       if (tracker && isSameFrameRate(grid.periodNs, periodNs)) return
       tracker = null
       grid = grid ? changeGridPeriod(grid, periodNs, getRigTimeNs()) : { originNs: 0, periodNs }
+    },
+
+    // On the grid's owner. A fixed grid does not follow the sensor.
+    setGridFixed (isFixed) {
+      isGridFixed = isFixed
     },
 
     // The frame at `gridIndex` gets rigFrameIndex 0.

@@ -73,6 +73,19 @@ describe('genlock', () => {
     expect(findMember(leader, left)).toMatchObject({ syncMethod: 'software', phaseStatus: 'aligned' })
   })
 
+  test('on a leader that sleeps during a take does not move the frames of its followers', async () => {
+    const [leader, left] = await createRig(world)
+    await setControls(world, leader, { depthOn: false })
+    await setSignal([leader], { fps: 30 })
+    await startRecording(world, leader)
+    leader.sleep(515)
+    await world.advanceTime(5000)
+    await stopRecording(world, leader)
+    const frames = readLastPackage(world, left).readFrames()
+    const durationsNs = frames.slice(1).map((frame, index) => frame.rigTimeNs - frames[index].rigTimeNs)
+    expect(Math.max(...durationsNs) - Math.min(...durationsNs)).toBeLessThan(500e3)
+  })
+
   test('on a follower alone gets a warning before the take', async () => {
     const [leader, left] = await createRig(world)
     await setSignal([left], { fps: 30 })

@@ -95,7 +95,6 @@ export function createNodeFileSystem ({ fs, documentsDirectory }) {
       fs.renameSync(sourcePath, destinationPath)
     },
 
-    replaceFile: async (sourcePath, destinationPath) => { fs.renameSync(sourcePath, destinationPath) },
     remove: async (path) => { fs.rmSync(path, { recursive: true, force: true }) },
 
     // A computer has no iCloud Backup of app data.

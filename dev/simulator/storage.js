@@ -63,7 +63,6 @@ export function createStorage (fileSystem) {
       await files.copyFile(sourcePath, destinationPath)
     },
     truncate: (path, sizeBytes) => releaseSpace(path, sizeBytes, () => files.truncate(path, sizeBytes)),
-    replaceFile: (sourcePath, destinationPath) => releaseSpace(destinationPath, 0, () => files.replaceFile(sourcePath, destinationPath)),
     remove: (path) => releaseSpace(path, 0, () => files.remove(path))
   })
 

@@ -44,7 +44,6 @@ export function createFileSystem ({ reactNativeFs, captureModule }) {
     truncate: (path, sizeBytes) => captureModule.truncateFile(path, sizeBytes),
     copyFile: (sourcePath, destinationPath) => reactNativeFs.copyFile(sourcePath, destinationPath),
     move: (sourcePath, destinationPath) => reactNativeFs.moveFile(sourcePath, destinationPath),
-    replaceFile: (sourcePath, destinationPath) => captureModule.replaceFile(sourcePath, destinationPath),
     remove,
     excludeFromBackup: (path) => captureModule.excludeFromBackup(path)
   }

@@ -2,7 +2,7 @@
 // After a 'crash' nothing more is written; after 'diskFull' only the writes that need no space work.
 
 const SPACE_CONSUMING_METHODS = ['makeDirectory', 'replaceText', 'appendText', 'writeBytes', 'copyFile']
-const WRITE_METHODS = [...SPACE_CONSUMING_METHODS, 'truncate', 'move', 'replaceFile', 'remove']
+const WRITE_METHODS = [...SPACE_CONSUMING_METHODS, 'truncate', 'move', 'remove']
 
 export const FAULT_KINDS = ['crash', 'diskFull']
 

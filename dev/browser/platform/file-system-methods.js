@@ -13,6 +13,5 @@ export const PATH_ARGUMENT_COUNTS = {
   remove: 1,
   excludeFromBackup: 1,
   copyFile: 2,
-  move: 2,
-  replaceFile: 2
+  move: 2
 }

@@ -33,3 +33,11 @@ test('a failed save applies the change and says that it was not saved', async ()
   await phone.store.dispatch(updateSettings({ defaultFps: 24 }))
   expect(getState(phone).settings).toMatchObject({ defaultFps: 24, saveErrorMessage: expect.stringContaining('could not be saved') })
 })
+
+test('settings that could not be read are not overwritten', async () => {
+  const setItem = jest.fn()
+  const getItem = async () => { throw new Error('unavailable') }
+  const phone = await addPhone({ platformOverrides: () => ({ keyValueStore: { getItem, setItem } }) })
+  await phone.store.dispatch(updateSettings({ defaultFps: 24 }))
+  expect(setItem).not.toHaveBeenCalled()
+})

@@ -25,9 +25,9 @@ export function findRejections ({ controls, applied, hasDepth }) {
 export function describeRejection ({ name, requestedValue, appliedValue }, { device, applied }) {
   const { displayName } = device
   const atFrameRate = applied ? `at ${applied.fps} fps` : 'at this frame rate'
-  if (name === 'depthOn') return `${displayName} can't record depth ${atFrameRate} and records without it. Lower the frame rate to get depth.`
+  if (name === 'depthOn') return `${displayName} can’t record depth ${atFrameRate} and records without it. Lower the frame rate to get depth.`
   if (name === 'logProfile' && !device.supportsLog) return `${displayName} has no log profile and records standard colour.`
-  if (name === 'logProfile') return `${displayName} can't record log ${applied?.depthOn ? 'with depth' : atFrameRate} and records standard colour.`
+  if (name === 'logProfile') return `${displayName} can’t record log ${applied?.depthOn ? 'with depth' : atFrameRate} and records standard colour.`
   const [requestedText, appliedText] = [requestedValue, appliedValue].map((value) => formatControlValue(name, Number(value)))
-  return `${CONTROL_LABELS[name]} on ${displayName} is ${appliedText}: it can't reach ${requestedText}.`
+  return `${CONTROL_LABELS[name]} on ${displayName} is ${appliedText}: it can’t reach ${requestedText}.`
 }

@@ -10,7 +10,7 @@ import { addDevices, applyReport, createSession } from './session-updates.js'
 const TAKE_PACKAGE_TIMEOUT_MS = 2000
 
 const MISSING_DETAIL_MESSAGES = {
-  logProfile: (name) => `${name} saved the sync frame only: it can't take a detail shot while recording log.`,
+  logProfile: (name) => `${name} saved the sync frame only: it can’t take a detail shot while recording log.`,
   cameraError: (name) => `${name} saved the sync frame only: its detail shot failed.`
 }
 

@@ -26,7 +26,7 @@ export function createGenlockController ({ platform: { camera, clock, genlock },
     try {
       await genlock.follow(followedFormat.fps)
     } catch {
-      raiseWarning('genlockMismatch', (name) => `${name} can't use genlock with these camera settings and uses software alignment.`)
+      raiseWarning('genlockMismatch', (name) => `${name} can’t use genlock with these camera settings and uses software alignment.`)
     }
   }
 

@@ -20,7 +20,9 @@ function createDefaultSettings (device) {
 // Rejects a change that the schema does not accept.
 export const updateSettings = (changes) => async (dispatch, getState, { platform }) => {
   const settings = v.parse(settingsSchema, { ...getState().settings, ...changes })
-  dispatch(settingsChanged({ ...settings, isLoaded: true, saveErrorMessage: null }))
+  dispatch(settingsChanged({ ...settings, isLoaded: true }))
+  if (getState().settings.isReadOnly) return
+  dispatch(settingsChanged({ saveErrorMessage: null }))
   try {
     await platform.keyValueStore.setItem(STORAGE_KEY, JSON.stringify(settings))
   } catch {
@@ -34,7 +36,8 @@ export const loadSettings = () => async (dispatch, getState, { platform }) => {
   try {
     text = await platform.keyValueStore.getItem(STORAGE_KEY)
   } catch {
-    dispatch(settingsChanged({ ...defaults, isLoaded: true, saveErrorMessage: 'Your settings could not be read, so these are the defaults. Reopen the app to try again.' }))
+    const saveErrorMessage = 'Your settings could not be read, so these are the defaults and changes are not saved. Reopen the app to try again.'
+    dispatch(settingsChanged({ ...defaults, isLoaded: true, isReadOnly: true, saveErrorMessage }))
     return
   }
   await dispatch(updateSettings(parseStoredSettings(text, defaults)))

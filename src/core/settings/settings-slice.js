@@ -4,7 +4,8 @@ import { DEFAULT_SETTINGS } from './settings-schema.js'
 
 const settingsSlice = createSlice({
   name: 'settings',
-  initialState: { isLoaded: false, deviceId: null, displayName: '', ...DEFAULT_SETTINGS, saveErrorMessage: null },
+  // `isReadOnly` keeps the defaults from overwriting stored settings that could not be read.
+  initialState: { isLoaded: false, isReadOnly: false, deviceId: null, displayName: '', ...DEFAULT_SETTINGS, saveErrorMessage: null },
   reducers: {
     settingsChanged: (state, { payload }) => ({ ...state, ...payload })
   }

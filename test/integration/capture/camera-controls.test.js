@@ -36,7 +36,7 @@ describe('in Solo', () => {
     await recordTake(world, phone)
     expect(readLastSession(world, phone)).toMatchObject({
       settings: { iso: 2000 },
-      warnings: [{ kind: 'controlRejected', message: "ISO on Front is 2000: it can't reach 6400." }]
+      warnings: [{ kind: 'controlRejected', message: 'ISO on Front is 2000: it can’t reach 6400.' }]
     })
   })
 
@@ -50,7 +50,7 @@ describe('in Solo', () => {
   test('the shutter is clamped to the frame duration', async () => {
     const phone = await createSoloPhone(world, { model: PHONE_MODELS.iphone15 })
     await setControls(world, phone, { fps: 60, shutterS: 1 / 30 })
-    expect(getBannerMessages(phone)).toEqual(["Shutter on Front is 1/60: it can't reach 1/30."])
+    expect(getBannerMessages(phone)).toEqual(['Shutter on Front is 1/60: it can’t reach 1/30.'])
   })
 
   test.each([['both values', {}], ['ISO under a manual shutter', { shutterS: 1 / 250 }], ['the shutter under a manual ISO', { iso: 800 }]])(
@@ -65,7 +65,7 @@ describe('in Solo', () => {
   test('the frame rate wins over depth, and the user is told before the take', async () => {
     const phone = await createSoloPhone(world)
     await setControls(world, phone, { fps: 60 })
-    expect((await pressRecord(world, phone)).findings).toMatchObject([{ message: expect.stringContaining("Front can't record depth at 60 fps") }])
+    expect((await pressRecord(world, phone)).findings).toMatchObject([{ message: expect.stringContaining('Front can’t record depth at 60 fps') }])
     await recordTake(world, phone)
     expect(readLastSession(world, phone).settings).toMatchObject({ fps: 60, depthOn: false })
   })

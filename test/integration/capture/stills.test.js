@@ -129,6 +129,6 @@ describe('on a phone that takes no detail shot in log', () => {
     await takeStill(leader)
     await stopRecording(world, leader)
     expect(readLastSession(world, left).stills).toMatchObject([{ detailFile: null, detailMissingReason: 'logProfile' }])
-    expect(getBannerMessages(leader)).toContain("Left saved the sync frame only: it can't take a detail shot while recording log.")
+    expect(getBannerMessages(leader)).toContain('Left saved the sync frame only: it can’t take a detail shot while recording log.')
   })
 })

@@ -86,6 +86,18 @@ describe('genlock', () => {
     expect(Math.max(...durationsNs) - Math.min(...durationsNs)).toBeLessThan(500e3)
   })
 
+  test('on the leader alone warns about a phone that cannot shorten its frames', async () => {
+    const [leader] = await createRig(world)
+    await setSignal([leader], { fps: 30 })
+    expect(await getFindingMessages(leader)).toEqual([expect.stringContaining('Left is at its highest frame rate')])
+  })
+
+  test('on the leader alone asks nothing about a phone that can', async () => {
+    const [leader] = await createRig(world, { followers: [{ model: PHONE_MODELS.iphone15 }] })
+    await setSignal([leader], { fps: 30 })
+    expect(await pressRecord(world, leader)).toBeNull()
+  })
+
   test('on a follower alone gets a warning before the take', async () => {
     const [leader, left] = await createRig(world)
     await setSignal([left], { fps: 30 })

@@ -105,6 +105,12 @@ describe('the pre-take check names a follower that', () => {
     expect(await pressRecord(world, leader)).toMatchObject({ isBlocked, findings: [{ deviceId: getDeviceId(left), message: expect.stringContaining(text) }] })
   })
 
+  test('is too far from the access point to start on time', async () => {
+    left.setLatencyMs(400)
+    await world.advanceTime(8000)
+    expect((await pressRecord(world, leader)).findings).toMatchObject([{ message: expect.stringContaining('Left has slow Wi-Fi') }])
+  })
+
   test('has no clock data', async () => {
     left.setWifi(false)
     await world.advanceTime(2000)

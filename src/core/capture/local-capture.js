@@ -99,6 +99,7 @@ export function createLocalCapture ({ platform, sessionLibrary, deviceMonitor, g
     storeReport: reporter.storeReport,
     onReport: reporter.onReport,
     hasSession: (sessionId) => writers.has(sessionId),
+    getSavedTake: () => savedTake,
     getActiveTake: () => takes[0] ?? null,
 
     // Called four times a second with the current status.

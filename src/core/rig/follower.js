@@ -46,6 +46,8 @@ export function createFollower ({ services, rig, send }) {
     warningList.addReport(deviceId, report)
     stillReadout.addReport(deviceId, report)
     if (report.type !== 'take') return
+    // The warning about a stop on this phone is for the leader, not for the person who pressed Stop.
+    if (localCapture.getSavedTake()?.stopReason === 'localStop') warningList.clear()
     // A take that waits behind this one must not inherit an estimate from before a pause.
     followerClock.update()
     publishReadouts()

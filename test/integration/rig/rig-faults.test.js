@@ -88,6 +88,13 @@ describe('a follower without Wi-Fi', () => {
     expect(getStopReasons()).toEqual(['operator', 'localStop'])
   })
 
+  test('shows no warning about its own local stop', async () => {
+    await startRecording(world, leader)
+    await setWifi(left, false)
+    await stopRecording(world, left)
+    expect(getState(left).capture.warnings).toEqual([])
+  })
+
   test('learns on its return that it was removed', async () => {
     await setWifi(world, left, false)
     leader.store.dispatch(removeDevice(getDeviceId(left)))

@@ -1,5 +1,5 @@
 // The kinds of warning that can cost footage, the most urgent first. Every other kind follows them.
-const URGENT_KINDS = ['takeFailed', 'lostDevice', 'thermal', 'storage', 'genlockLost']
+const URGENT_KINDS = ['takeFailed', 'lostDevice', 'genlockLost', 'thermal', 'storage']
 
 const getUrgencyRank = ({ kind }) => URGENT_KINDS.includes(kind) ? URGENT_KINDS.indexOf(kind) : URGENT_KINDS.length
 

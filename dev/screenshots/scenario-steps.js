@@ -1,19 +1,14 @@
 // Steps that several scenarios share. Each takes the scenario's API first.
 
 import { confirmTake, startTake, stopTake } from '#core/capture/capture-actions.js'
-import { admitDevice, joinRig, openRig } from '#core/rig/rig-actions.js'
+import { openRig } from '#core/rig/rig-actions.js'
 import { PHONE_MODELS } from '#dev/simulator/phone-models.js'
+import { admitPhone } from '#test/support/rig-helpers.js'
+
+export { requestToJoin } from '#test/support/rig-helpers.js'
 
 const FOLLOWER_MODELS = [PHONE_MODELS.iphone15Pro, PHONE_MODELS.iphone17Pro, PHONE_MODELS.iphone15, PHONE_MODELS.iphone13]
 const SYNC_DURATION_MS = 6000
-
-export async function requestToJoin ({ network, waitUntil }, leader, follower) {
-  const { id, joinCode } = leader.getState().rig
-  const findRig = () => network.getRigs().find(({ rigId }) => rigId === id)
-  await waitUntil(findRig)
-  await follower.dispatch(joinRig({ rig: findRig(), joinCode }))
-  await waitUntil(() => follower.getState().rig.connection === 'waiting')
-}
 
 // Adds and admits followers, opening the rig if `leader` has none, and waits for sync. `getOptions(index)` goes to `addPhone`.
 export async function formRig (api, leader, { followerCount, rigName = 'Studio A', getOptions = () => ({}) }) {
@@ -21,8 +16,7 @@ export async function formRig (api, leader, { followerCount, rigName = 'Studio A
   const followers = []
   for (let index = 0; index < followerCount; index++) {
     const follower = await api.addPhone({ model: FOLLOWER_MODELS[index % FOLLOWER_MODELS.length], ...getOptions(index) })
-    await requestToJoin(api, leader, follower)
-    await leader.dispatch(admitDevice(follower.getState().settings.deviceId))
+    await admitPhone(api, leader, follower)
     followers.push(follower)
   }
   await api.advanceTime(SYNC_DURATION_MS)

@@ -1,9 +1,7 @@
 import { captureStill, startTake, stopTake } from '#core/capture/capture-actions.js'
 import { createRandom } from '#dev/simulator/random.js'
 import { recoverAndFindProblems } from '#test/support/package-audit.js'
-import {
-  createRig, createSoloPhone, getState, readLastSession, readPackages, recordTake, runAction, startRecording, stopRecording
-} from '#test/support/rig-helpers.js'
+import { createRig, createSoloPhone, readLastSession, readPackages, recordTake, startRecording, stopRecording } from '#test/support/rig-helpers.js'
 import { createTestWorld } from '#test/support/test-world.js'
 
 const RAPID_TAKE_COUNT = 500
@@ -16,12 +14,12 @@ test('500 rapid takes are complete, with the same frames on both phones', async 
   const random = createRandom(1)
   const [leader, left] = await createRig(world)
   for (let index = 0; index < RAPID_TAKE_COUNT; index++) {
-    await runAction(world, leader, startTake())
+    await leader.dispatch(startTake())
     leader.store.dispatch(startTake())
     await world.advanceTime(Math.floor(random.getUniform(0, 400)))
     leader.store.dispatch(stopTake())
     leader.store.dispatch(stopTake())
-    await world.waitUntil(() => getState(leader).capture.take.status === 'idle')
+    await world.waitUntil(() => leader.getState().capture.take.status === 'idle')
   }
   await world.advanceTime(2000)
 

@@ -1,5 +1,4 @@
 import { updateSettings } from '#core/settings/settings-actions.js'
-import { getState } from '#test/support/rig-helpers.js'
 import { createTestWorld } from '#test/support/test-world.js'
 
 const addPhone = (options) => createTestWorld().addPhone(options)
@@ -8,15 +7,15 @@ async function relaunchWithStoredText (text) {
   const phone = await addPhone()
   await phone.platform.keyValueStore.setItem('settings', text)
   await phone.relaunch()
-  return getState(phone).settings
+  return phone.getState().settings
 }
 
 test('settings and the device id last across a relaunch', async () => {
   const phone = await addPhone()
   await phone.store.dispatch(updateSettings({ displayName: 'Балкон 🎥', defaultFps: 60, storageReserveBytes: 5e9, timeUnit: 'ms' }))
-  const { settings } = getState(phone)
+  const { settings } = phone.getState()
   await phone.relaunch()
-  expect(getState(phone).settings).toEqual(settings)
+  expect(phone.getState().settings).toEqual(settings)
 })
 
 test('an invalid stored field takes its default and the others are kept', async () => {
@@ -31,7 +30,7 @@ test('a failed save applies the change and says that it was not saved', async ()
   const setItem = async () => { throw new Error('disk full') }
   const phone = await addPhone({ platformOverrides: ({ keyValueStore }) => ({ keyValueStore: { ...keyValueStore, setItem } }) })
   await phone.store.dispatch(updateSettings({ defaultFps: 24 }))
-  expect(getState(phone).settings).toMatchObject({ defaultFps: 24, saveErrorMessage: expect.stringContaining('could not be saved') })
+  expect(phone.getState().settings).toMatchObject({ defaultFps: 24, saveErrorMessage: expect.stringContaining('could not be saved') })
 })
 
 test('settings that could not be read are not overwritten', async () => {

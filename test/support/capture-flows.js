@@ -99,5 +99,3 @@ export function readSinglePackage (world, phone) {
   expect(packageNames).toHaveLength(1)
   return readPackage(world.fs, `${getSessionsDirectory(phone)}/${packageNames[0]}`)
 }
-
-export const readFrameIndex = (world, { directory }) => readPackage(world.fs, directory).readFrames()

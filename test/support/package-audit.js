@@ -2,7 +2,7 @@
 
 import { recoverSession, refreshSessions } from '#core/sessions/sessions-actions.js'
 
-import { findDefects, readPackages, runAction } from './rig-helpers.js'
+import { findDefects, readPackages } from './rig-helpers.js'
 
 // Nothing is playable before the movie's first fragment, which holds at most 0.5 s.
 const FIRST_FRAGMENT_DURATION_S = 0.5
@@ -24,9 +24,9 @@ async function findPackageProblem (world, phone, storedPackage) {
 
 // Recovers the interrupted packages, and resolves with a description of each problem that remains.
 export async function recoverAndFindProblems (world, phone) {
-  await runAction(world, phone, refreshSessions())
+  await phone.dispatch(refreshSessions())
   for (const { directoryName, session } of readPackages(world, phone)) {
-    if (session.state === 'interrupted') await runAction(world, phone, recoverSession(directoryName))
+    if (session.state === 'interrupted') await phone.dispatch(recoverSession(directoryName))
   }
   const problems = []
   for (const storedPackage of readPackages(world, phone)) {

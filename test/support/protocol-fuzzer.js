@@ -5,7 +5,7 @@ import { captureStill, leaveCaptureMode, startSolo } from '#core/capture/capture
 import { createRandom } from '#dev/simulator/random.js'
 
 import { ADMITTED_MESSAGE, admitRawFollower, connectToLeader, createJoinRequest, createRejoinRequest, createTestId, joinRawLeader } from './raw-rig.js'
-import { createRig, readLastPackage, readLastSession, recordTake, runAction, setControls, startRecording, stopRecording } from './rig-helpers.js'
+import { createRig, readLastPackage, readLastSession, recordTake, setControls, startRecording, stopRecording } from './rig-helpers.js'
 import { createTestWorld } from './test-world.js'
 
 const [seed, runCount] = process.argv.slice(2).map(Number)
@@ -93,7 +93,7 @@ async function fuzzFollower (messagesByType) {
     await world.advanceTime(30)
   }
   await world.runUntilSettled(phone.store.dispatch(leaveCaptureMode()), { timeoutMs: 600000 })
-  await runAction(world, phone, startSolo())
+  await phone.dispatch(startSolo())
   await recordTake(world, phone, 500)
   const { state } = phone.store.getState().capture.savedTake
   world.dispose()

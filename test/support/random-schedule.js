@@ -8,7 +8,7 @@ import { PHONE_MODELS } from '#dev/simulator/phone-models.js'
 import { createRandom } from '#dev/simulator/random.js'
 
 import { recoverAndFindProblems } from './package-audit.js'
-import { createRig, findAdvertisedRig, getDeviceId, getState, readLastSession, readPackages, recordTake, runAction } from './rig-helpers.js'
+import { createRig, findAdvertisedRig, getDeviceId, readLastSession, readPackages, recordTake } from './rig-helpers.js'
 import { createTestWorld } from './test-world.js'
 
 const STEP_COUNT = 30
@@ -28,7 +28,7 @@ async function pressRecord ({ store }) {
 
 function joinAgain ({ world, leader, follower }) {
   const rig = findAdvertisedRig(world, leader)
-  if (rig && getState(follower).capture.mode === null) follower.store.dispatch(joinRig({ rig, joinCode: getState(leader).rig.joinCode }))
+  if (rig && follower.getState().capture.mode === null) follower.store.dispatch(joinRig({ rig, joinCode: leader.getState().rig.joinCode }))
 }
 
 function putToSleep ({ world, phone, pickItem, wakeTimesNs }) {
@@ -85,14 +85,14 @@ async function removeFaults (world, phones) {
 // Every phone that is still in the rig records with it; the others leave and record alone.
 async function findPhonesThatCannotRecord (world, phones) {
   const [leader] = phones
-  const isInRig = (phone) => getState(leader).capture.mode === 'leader' && (phone === leader || getState(phone).rig.connection === 'connected')
+  const isInRig = (phone) => leader.getState().capture.mode === 'leader' && (phone === leader || phone.getState().rig.connection === 'connected')
   const soloPhones = phones.filter((phone) => !isInRig(phone))
-  for (const phone of soloPhones) await runAction(world, phone, startSolo())
+  for (const phone of soloPhones) await phone.dispatch(startSolo())
   const packageCounts = phones.map((phone) => readPackages(world, phone).length)
   for (const phone of new Set([leader, ...soloPhones])) await recordTake(world, phone, 700)
   return phones
     .filter((phone, index) => readPackages(world, phone).length !== packageCounts[index] + 1 || readLastSession(world, phone).state !== 'complete')
-    .map((phone) => `${getState(phone).settings.displayName} cannot record`)
+    .map((phone) => `${phone.getState().settings.displayName} cannot record`)
 }
 
 // Each phone records a take at the frame rate of its grid, and its frame numbers stay near its frame times.

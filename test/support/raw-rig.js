@@ -3,7 +3,7 @@
 import { PROTOCOL_VERSION } from '#core/rig/protocol.js'
 import { admitDevice, joinRig } from '#core/rig/rig-actions.js'
 
-import { findAdvertisedRig, getState, runAction } from './rig-helpers.js'
+import { findAdvertisedRig } from './rig-helpers.js'
 
 export const createTestId = (number) => `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`
 
@@ -21,10 +21,10 @@ export const RAW_DEVICE = {
 }
 
 export const createJoinRequest = (leader, changes) =>
-  ({ t: 'join', protocolVersion: PROTOCOL_VERSION, rigId: getState(leader).rig.id, joinCode: getState(leader).rig.joinCode, device: RAW_DEVICE, ...changes })
+  ({ t: 'join', protocolVersion: PROTOCOL_VERSION, rigId: leader.getState().rig.id, joinCode: leader.getState().rig.joinCode, device: RAW_DEVICE, ...changes })
 
 export const createRejoinRequest = (leader, token) =>
-  ({ t: 'rejoin', protocolVersion: PROTOCOL_VERSION, rigId: getState(leader).rig.id, deviceId: RAW_DEVICE.id, token })
+  ({ t: 'rejoin', protocolVersion: PROTOCOL_VERSION, rigId: leader.getState().rig.id, deviceId: RAW_DEVICE.id, token })
 
 export const connectToLeader = (world, leader, peer = world.addRawPeer()) => world.runUntilSettled(peer.connect(findAdvertisedRig(world, leader)))
 
@@ -48,7 +48,7 @@ export const ADMITTED_MESSAGE = { t: 'admitted', token: createTestId(2), rigName
 export async function joinRawLeader (world, phone) {
   const peer = world.addRawPeer()
   const { port } = peer.listen()
-  await runAction(world, phone, joinRig({ rig: { rigId: createTestId(3), rigName: 'Raw rig', host: peer.address, port }, joinCode: '1234' }))
+  await phone.dispatch(joinRig({ rig: { rigId: createTestId(3), rigName: 'Raw rig', host: peer.address, port }, joinCode: '1234' }))
   await world.waitUntil(() => peer.acceptedConnections.length > 0)
   await sendAndWait(world, peer.acceptedConnections[0], ADMITTED_MESSAGE)
   return peer

@@ -5,15 +5,14 @@ import { confirmTake, startSolo, startTake, stopTake } from '#core/capture/captu
 import { admitDevice, joinRig, openRig } from '#core/rig/rig-actions.js'
 import { verifyPackage } from '#core/sessions/verify-package.js'
 
+import { readPackage } from './read-package.js'
+
 const ALIGNMENT_DURATION_MS = 6000
 const FOLLOWER_NAMES = ['Left', 'Right', 'Back']
 
-export const getState = (phone) => phone.store.getState()
-export const getDeviceId = (phone) => getState(phone).settings.deviceId
-export const getBannerMessages = (phone) => getState(phone).capture.warnings.map(({ message }) => message)
-export const findMember = (leader, phone) => getState(leader).rig.members.find(({ device }) => device.id === getDeviceId(phone))
-
-export const runAction = (world, phone, action) => world.runUntilSettled(Promise.resolve(phone.store.dispatch(action)))
+export const getDeviceId = (phone) => phone.getState().settings.deviceId
+export const getBannerMessages = (phone) => phone.getState().capture.warnings.map(({ message }) => message)
+export const findMember = (leader, phone) => leader.getState().rig.members.find(({ device }) => device.id === getDeviceId(phone))
 
 export async function setControls (world, phone, changes) {
   phone.store.dispatch(updateControls(changes))
@@ -28,29 +27,29 @@ export async function setWifi (world, phone, hasWifi, durationMs = 5000) {
 
 export async function createSoloPhone (world, options) {
   const phone = await world.addPhone({ displayName: 'Front', ...options })
-  await runAction(world, phone, startSolo())
+  await phone.dispatch(startSolo())
   await world.advanceTime(1500)
   return phone
 }
 
 export async function createLeader (world, options) {
   const leader = await world.addPhone({ displayName: 'Front', ...options })
-  await runAction(world, leader, openRig('Studio A'))
+  await leader.dispatch(openRig('Studio A'))
   return leader
 }
 
-export const findAdvertisedRig = (world, leader) => world.network.getRigs().find(({ rigId }) => rigId === getState(leader).rig.id)
+export const findAdvertisedRig = (world, leader) => world.network.getRigs().find(({ rigId }) => rigId === leader.getState().rig.id)
 
 // Resolves when the leader has answered.
-export async function requestToJoin (world, leader, phone, joinCode = getState(leader).rig.joinCode) {
-  await runAction(world, phone, joinRig({ rig: findAdvertisedRig(world, leader), joinCode }))
-  await world.waitUntil(() => getState(phone).rig.connection !== 'connecting')
+export async function requestToJoin (world, leader, phone, joinCode = leader.getState().rig.joinCode) {
+  await phone.dispatch(joinRig({ rig: findAdvertisedRig(world, leader), joinCode }))
+  await world.waitUntil(() => phone.getState().rig.connection !== 'connecting')
 }
 
 export async function admitPhone (world, leader, phone) {
   await requestToJoin(world, leader, phone)
-  leader.store.dispatch(admitDevice(getDeviceId(phone)))
-  await world.waitUntil(() => getState(phone).rig.connection === 'connected')
+  await leader.dispatch(admitDevice(getDeviceId(phone)))
+  await world.waitUntil(() => phone.getState().rig.connection === 'connected')
 }
 
 // `followers` has the options of `addPhone` for each follower. Resolves with the phones, the leader first, once they are aligned.
@@ -66,14 +65,14 @@ export async function createRig (world, { leader: leaderOptions, followers = [{}
 }
 
 // Presses Record and resolves with the pre-take check, which is null if the take started.
-export async function pressRecord (world, phone) {
-  await runAction(world, phone, startTake())
-  return getState(phone).capture.preTakeCheck
+export async function pressRecord (phone) {
+  await phone.dispatch(startTake())
+  return phone.getState().capture.preTakeCheck
 }
 
 // Accepts any warning, and leaves the take running.
 export async function startRecording (world, phone, durationMs = 1500) {
-  if (await pressRecord(world, phone)) await runAction(world, phone, confirmTake())
+  if (await pressRecord(phone)) await phone.dispatch(confirmTake())
   await world.advanceTime(durationMs)
 }
 
@@ -87,19 +86,12 @@ export async function recordTake (world, phone, durationMs) {
   await stopRecording(world, phone)
 }
 
-const parseLines = (text) => text.split('\n').filter(Boolean).map((line) => JSON.parse(line))
-
 // The phone's packages, oldest first, read from its storage.
 export function readPackages (world, phone) {
   const sessionsDirectory = `${phone.documentsDirectory}/Sessions`
   return world.fs.readdirSync(sessionsDirectory)
     .filter((directoryName) => world.fs.existsSync(`${sessionsDirectory}/${directoryName}/session.json`))
-    .map((directoryName) => {
-      const directory = `${sessionsDirectory}/${directoryName}`
-      const session = JSON.parse(world.fs.readFileSync(`${directory}/session.json`, 'utf8'))
-      const readLines = (fileName) => parseLines(world.fs.readFileSync(`${directory}/${session.deviceId}/${fileName}`, 'utf8'))
-      return { directoryName, directory, session, readLines, readFrames: () => readLines('frames.jsonl') }
-    })
+    .map((directoryName) => ({ directoryName, ...readPackage(world.fs, `${sessionsDirectory}/${directoryName}`) }))
     .sort((first, second) => first.session.startedAtUtc.localeCompare(second.session.startedAtUtc))
 }
 

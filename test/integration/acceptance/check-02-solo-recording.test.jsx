@@ -1,4 +1,4 @@
-import { openSolo, pressRecord, pressStop, readFrameIndex, readSinglePackage } from '#test/support/capture-flows.js'
+import { openSolo, pressRecord, pressStop, readSinglePackage } from '#test/support/capture-flows.js'
 import { createAppWorld } from '#test/support/render-app.jsx'
 
 test('check 2: 10 s in Solo give one complete session with a video track and increasing frame times', async () => {
@@ -9,8 +9,8 @@ test('check 2: 10 s in Solo give one complete session with a video track and inc
   await phone.findByText('00:00:10', { timeoutMs: 11000 })
   await pressStop(phone)
 
-  const { directory, session } = readSinglePackage(world, phone)
-  const timesNs = readFrameIndex(world, { directory, session }).map(({ rigTimeNs }) => rigTimeNs)
+  const { directory, session, readFrames } = readSinglePackage(world, phone)
+  const timesNs = readFrames().map(({ rigTimeNs }) => rigTimeNs)
   const videoTrack = session.tracks.find(({ kind }) => kind === 'video')
   expect(session.state).toBe('complete')
   expect(videoTrack.frameCount).toBe(timesNs.length)

@@ -2,8 +2,7 @@ import { meterAgain } from '#core/camera/camera-actions.js'
 import { DEFAULT_SCENE_EV } from '#dev/simulator/camera-controls.js'
 import { PHONE_MODELS } from '#dev/simulator/phone-models.js'
 import {
-  admitPhone, createRig, createSoloPhone, findMember, getBannerMessages, getDeviceId, getState, getTrackKinds, pressRecord,
-  readLastPackage, readLastSession, recordTake, runAction, setControls, startRecording, stopRecording
+  admitPhone, createRig, createSoloPhone, findMember, getBannerMessages, getDeviceId, getTrackKinds, pressRecord, readLastPackage, readLastSession, recordTake, setControls, startRecording, stopRecording
 } from '#test/support/rig-helpers.js'
 import { createTestWorld } from '#test/support/test-world.js'
 
@@ -12,7 +11,7 @@ const DARK_SCENE_EV = DEFAULT_SCENE_EV - 2
 let world
 beforeEach(() => { world = createTestWorld() })
 
-const getApplied = (phone) => getState(phone).camera.applied
+const getApplied = (phone) => phone.getState().camera.applied
 const getExposureProduct = (phone) => getApplied(phone).iso * getApplied(phone).shutterS
 const getParityValues = (phone) => ['iso', 'wbK', 'tint'].map((name) => getApplied(phone)[name]).concat(Math.round(1 / getApplied(phone).shutterS))
 
@@ -65,7 +64,7 @@ describe('in Solo', () => {
   test('the frame rate wins over depth, and the user is told before the take', async () => {
     const phone = await createSoloPhone(world)
     await setControls(world, phone, { fps: 60 })
-    expect((await pressRecord(world, phone)).findings).toMatchObject([{ message: expect.stringContaining('Front can’t record depth at 60 fps') }])
+    expect((await pressRecord(phone)).findings).toMatchObject([{ message: expect.stringContaining('Front can’t record depth at 60 fps') }])
     await recordTake(world, phone)
     expect(readLastSession(world, phone).settings).toMatchObject({ fps: 60, depthOn: false })
   })
@@ -74,7 +73,7 @@ describe('in Solo', () => {
     const phone = await createSoloPhone(world)
     await setControls(world, phone, { fps: 60 })
     await recordTake(world, phone)
-    expect(await pressRecord(world, phone)).toBeNull()
+    expect(await pressRecord(phone)).toBeNull()
   })
 
   test('the format cannot change during a take', async () => {
@@ -112,7 +111,7 @@ describe('in a rig', () => {
     const [leader, left] = await createRig(world)
     const exposureProduct = getExposureProduct(left)
     await darkenScene(leader, left)
-    await runAction(world, leader, meterAgain())
+    await leader.dispatch(meterAgain())
     await world.advanceTime(3000)
     expect(getExposureProduct(left)).toBeGreaterThan(1.5 * exposureProduct)
   })
@@ -137,7 +136,7 @@ describe('in a rig', () => {
   test('a metering that was interrupted is repeated', async () => {
     const [leader] = await createRig(world)
     const exposureProduct = getExposureProduct(leader)
-    await runAction(world, leader, meterAgain())
+    await leader.dispatch(meterAgain())
     await world.advanceTime(100)
     leader.interruptCamera('call')
     await world.advanceTime(5000)
@@ -152,7 +151,7 @@ describe('in a rig', () => {
     await startRecording(world, leader)
     const exposureProduct = getExposureProduct(left)
     await darkenScene(leader, left)
-    await runAction(world, leader, meterAgain())
+    await leader.dispatch(meterAgain())
     await setControls(world, leader, { evBias: 1 })
     expect(getExposureProduct(left)).toBeCloseTo(exposureProduct, 1)
   })
@@ -185,7 +184,7 @@ describe('in a rig', () => {
   test('the operator sees which phones lack log before the take', async () => {
     const [leader] = await createRig(world, { followers: [{ model: PHONE_MODELS.iphone15Pro }, { model: PHONE_MODELS.iphone15 }] })
     await setControls(world, leader, { logProfile: true })
-    expect((await pressRecord(world, leader)).findings).toMatchObject([{ message: 'Right has no log profile and records standard colour.' }])
+    expect((await pressRecord(leader)).findings).toMatchObject([{ message: 'Right has no log profile and records standard colour.' }])
   })
 
   test('each phone of a mixed rig records the profile that it applied', async () => {

@@ -3,8 +3,7 @@ import { delay } from '#core/common/waiting.js'
 import { recoverSession, verifySession } from '#core/sessions/sessions-actions.js'
 import { updateSettings } from '#core/settings/settings-actions.js'
 import {
-  createSoloPhone, findDefects, findSyncEntry, getBannerMessages, getState, getTrackKinds, pressRecord,
-  readLastPackage, readLastSession, readPackages, recordTake, runAction, startRecording, stopRecording
+  createSoloPhone, findDefects, findSyncEntry, getBannerMessages, getTrackKinds, pressRecord, readLastPackage, readLastSession, readPackages, recordTake, startRecording, stopRecording
 } from '#test/support/rig-helpers.js'
 import { createTestWorld } from '#test/support/test-world.js'
 
@@ -35,7 +34,7 @@ describe('a Solo take', () => {
     await startRecording(world, phone)
     phone.dropFrames(3)
     await world.advanceTime(1000)
-    expect(getState(phone).capture.take.droppedFrameCount).toBe(3)
+    expect(phone.getState().capture.take.droppedFrameCount).toBe(3)
     await stopRecording(world, phone)
     expect(findSyncEntry(readLastSession(world, phone), phone).droppedFrameCount).toBe(3)
   })
@@ -43,21 +42,21 @@ describe('a Solo take', () => {
   test('continues the take numbers after a relaunch', async () => {
     await recordTake(world, phone)
     await phone.relaunch()
-    await runAction(world, phone, startSolo())
+    await phone.dispatch(startSolo())
     await recordTake(world, phone)
     expect(readPackages(world, phone).map(({ session }) => session.name)).toEqual(['Take 1', 'Take 2'])
   })
 
   test('uses the default frame rate', async () => {
-    await runAction(world, phone, leaveCaptureMode())
-    await runAction(world, phone, updateSettings({ defaultFps: 24 }))
-    await runAction(world, phone, startSolo())
+    await phone.dispatch(leaveCaptureMode())
+    await phone.dispatch(updateSettings({ defaultFps: 24 }))
+    await phone.dispatch(startSolo())
     await recordTake(world, phone)
     expect(readLastSession(world, phone).settings.fps).toBe(24)
   })
 
   test('keeps at least one frame when Stop follows Record at once', async () => {
-    await pressRecord(world, phone)
+    await pressRecord(phone)
     await stopRecording(world, phone)
     expect(readLastPackage(world, phone).readFrames()).toHaveLength(1)
   })
@@ -77,20 +76,20 @@ describe('a Solo take', () => {
 
   test('is saved when the user leaves the viewfinder', async () => {
     await startRecording(world, phone)
-    await runAction(world, phone, leaveCaptureMode())
+    await phone.dispatch(leaveCaptureMode())
     expect(readLastSession(world, phone)).toMatchObject({ state: 'complete', stopReason: 'operator' })
   })
 
   test('keeps the screen on until the user leaves', async () => {
     expect(phone.getConditions().isKeptAwake).toBe(true)
-    await runAction(world, phone, leaveCaptureMode())
+    await phone.dispatch(leaveCaptureMode())
     expect(phone.getConditions().isKeptAwake).toBe(false)
   })
 })
 
 test('the screen stays on during work on a package, and not after it', async () => {
   await recordTake(world, phone)
-  await runAction(world, phone, leaveCaptureMode())
+  await phone.dispatch(leaveCaptureMode())
   const verification = phone.store.dispatch(verifySession(readLastPackage(world, phone).directoryName))
   expect(phone.getConditions().isKeptAwake).toBe(true)
   await world.runUntilSettled(verification)
@@ -118,7 +117,7 @@ describe.each([
   })
 
   test('tells the user why', () => {
-    expect(getState(phone).capture.take.status).toBe('idle')
+    expect(phone.getState().capture.take.status).toBe('idle')
     expect(getBannerMessages(phone)).toContain(`Front stopped recording because ${cause}.`)
   })
 })
@@ -127,12 +126,12 @@ describe('after a fault', () => {
   test('the camera restarts by itself following an error', async () => {
     phone.interruptCamera('error')
     await world.advanceTime(4000)
-    expect(getState(phone).camera.status).toBe('running')
+    expect(phone.getState().camera.status).toBe('running')
   })
 
   test('the camera restarts following an error that arrives before its configuration has resolved', async () => {
     phone = await world.addPhone({ platformOverrides: ({ camera, clock }) => ({ camera: { ...camera, configure: (request) => camera.configure(request).finally(() => delay(clock, 200)) } }) })
-    await runAction(world, phone, startSolo())
+    await phone.dispatch(startSolo())
     await world.waitUntil(() => phone.getPreviewState() !== null)
     phone.interruptCamera('error')
     await world.advanceTime(5000)
@@ -150,7 +149,7 @@ describe('after a fault', () => {
     emitInterruption({ isInterrupted: true, reason })
     phone.setAppState('active')
     await world.advanceTime(3000)
-    expect(getState(phone).camera.status).toBe('running')
+    expect(phone.getState().camera.status).toBe('running')
   })
 
   test('a take whose last writes failed is recoverable without a relaunch', async () => {
@@ -158,14 +157,14 @@ describe('after a fault', () => {
     phone.failWritesFrom(1)
     await world.advanceTime(2000)
     phone.failWritesFrom(null)
-    await runAction(world, phone, recoverSession(readLastPackage(world, phone).directoryName))
+    await phone.dispatch(recoverSession(readLastPackage(world, phone).directoryName))
     expect(readLastSession(world, phone).state).toBe('recovered')
   })
 
   test('a start that cannot create its package says so and returns to idle', async () => {
     phone.failWritesFrom(1)
     await startRecording(world, phone)
-    expect(getState(phone).capture.take.status).toBe('idle')
+    expect(phone.getState().capture.take.status).toBe('idle')
     expect(getBannerMessages(phone)[0]).toMatch(/^Front could not start recording\./)
   })
 })
@@ -182,7 +181,7 @@ describe('the pre-take check in Solo', () => {
   ])('reports %s before any package exists', async (description, injectFault, isBlocked, message) => {
     injectFault()
     await world.advanceTime(100)
-    expect(await pressRecord(world, phone)).toMatchObject({ isBlocked, findings: [{ message }] })
+    expect(await pressRecord(phone)).toMatchObject({ isBlocked, findings: [{ message }] })
     expect(readPackages(world, phone)).toEqual([])
   })
 
@@ -201,6 +200,6 @@ describe('the pre-take check in Solo', () => {
   test('asks about heat again before the next take', async () => {
     phone.setThermal('serious')
     await recordTake(world, phone)
-    expect(await pressRecord(world, phone)).not.toBeNull()
+    expect(await pressRecord(phone)).not.toBeNull()
   })
 })

@@ -3,8 +3,7 @@ import { captureStill } from '#core/capture/capture-actions.js'
 import { deleteSession } from '#core/sessions/sessions-actions.js'
 import { PHONE_MODELS } from '#dev/simulator/phone-models.js'
 import {
-  createRig, createSoloPhone, findDefects, findMember, getBannerMessages, getState, readLastPackage, readLastSession, readPackages,
-  recordTake, runAction, setControls, startRecording, stopRecording
+  createRig, createSoloPhone, findDefects, findMember, getBannerMessages, readLastPackage, readLastSession, readPackages, recordTake, setControls, startRecording, stopRecording
 } from '#test/support/rig-helpers.js'
 import { createTestWorld } from '#test/support/test-world.js'
 
@@ -13,7 +12,7 @@ beforeEach(() => { world = createTestWorld() })
 
 async function takeStill (phone) {
   phone.store.dispatch(captureStill())
-  await world.waitUntil(() => getState(phone).capture.still?.status === 'done')
+  await world.waitUntil(() => phone.getState().capture.still?.status === 'done')
 }
 
 test('stills between takes share one complete stills-only session', async () => {
@@ -37,7 +36,7 @@ test('a take ends the stills-only session', async () => {
 test('a still is saved after its stills-only session was deleted', async () => {
   const phone = await createSoloPhone(world)
   await takeStill(phone)
-  await runAction(world, phone, deleteSession(readLastPackage(world, phone).directoryName))
+  await phone.dispatch(deleteSession(readLastPackage(world, phone).directoryName))
   await takeStill(phone)
   expect(readLastSession(world, phone).stills).toHaveLength(1)
 })
@@ -81,7 +80,7 @@ test('the confirmation counts only the phones that delivered', async () => {
   const [leader, left] = await createRig(world, { followers: [{}, {}] })
   left.interruptCamera('call')
   await takeStill(leader)
-  expect(getState(leader).capture.still).toMatchObject({ deliveredCount: 2, expectedCount: 3 })
+  expect(leader.getState().capture.still).toMatchObject({ deliveredCount: 2, expectedCount: 3 })
 })
 
 test('the confirmation does not wait for a phone that is lost', async () => {
@@ -89,7 +88,7 @@ test('the confirmation does not wait for a phone that is lost', async () => {
   left.setWifi(false)
   leader.store.dispatch(captureStill())
   await world.advanceTime(3500)
-  expect(getState(leader).capture.still).toMatchObject({ status: 'done', deliveredCount: 1 })
+  expect(leader.getState().capture.still).toMatchObject({ status: 'done', deliveredCount: 1 })
 })
 
 test('a change of frame rate right after the trigger does not cost any phone its sync frame', async () => {

@@ -18,7 +18,7 @@ beforeEach(async () => {
   world = createAppWorld()
   leader = await world.addPhone({ displayName: 'Front', recordsMedia: false })
   await leader.dispatch(openRig('Studio A'))
-  const followers = await formRig({ ...world, world }, leader, { followerCount: 1, getOptions: () => ({ displayName: 'Left', recordsMedia: false }) })
+  const followers = await formRig(world, leader, { followerCount: 1, getOptions: () => ({ displayName: 'Left', recordsMedia: false }) })
   follower = followers[0]
   directory = await recordAndLeave(world, leader)
   session = readSessionFile(world, directory)

@@ -36,5 +36,5 @@ test('a take completes and records the rejected control', async () => {
 
 test('the pre-take check names a follower that cannot be steered without custom exposure', async () => {
   const [leader] = await createRig(world, { followers: [{ platformOverrides }] })
-  expect((await pressRecord(world, leader)).findings).toMatchObject([{ isBlocking: false, message: 'Left is not aligned: its camera ignores timing changes.' }])
+  expect((await pressRecord(leader)).findings).toMatchObject([{ isBlocking: false, message: 'Left is not aligned: its camera ignores timing changes.' }])
 })

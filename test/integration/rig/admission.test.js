@@ -1,8 +1,6 @@
 import { leaveCaptureMode } from '#core/capture/capture-actions.js'
 import { admitDevice, declineDevice, openRig, searchForRigs } from '#core/rig/rig-actions.js'
-import {
-  admitPhone, createLeader, findAdvertisedRig, getDeviceId, getState, requestToJoin, runAction
-} from '#test/support/rig-helpers.js'
+import { admitPhone, createLeader, findAdvertisedRig, getDeviceId, requestToJoin } from '#test/support/rig-helpers.js'
 import { createTestWorld } from '#test/support/test-world.js'
 
 let world
@@ -15,7 +13,7 @@ beforeEach(async () => {
   phone = await world.addPhone({ displayName: 'Left' })
 })
 
-const getWrongCode = () => getState(leader).rig.joinCode === '0000' ? '0001' : '0000'
+const getWrongCode = () => leader.getState().rig.joinCode === '0000' ? '0001' : '0000'
 
 async function admitPhones (count) {
   for (let index = 0; index < count; index++) await admitPhone(world, leader, await world.addPhone())
@@ -24,7 +22,7 @@ async function admitPhones (count) {
 test('a search finds the rig by its name', async () => {
   phone.store.dispatch(searchForRigs())
   await world.advanceTime(1000)
-  expect(getState(phone).rig.foundRigs).toMatchObject([{ rigName: 'Studio A', isCompatible: true }])
+  expect(phone.getState().rig.foundRigs).toMatchObject([{ rigName: 'Studio A', isCompatible: true }])
 })
 
 test('the advertisement does not hold the join code', () => {
@@ -34,9 +32,9 @@ test('the advertisement does not hold the join code', () => {
 test('each rig has its own join code', async () => {
   const joinCodes = new Set()
   for (let index = 0; index < 5; index++) {
-    await runAction(world, leader, leaveCaptureMode())
-    await runAction(world, leader, openRig('Studio A'))
-    joinCodes.add(getState(leader).rig.joinCode)
+    await leader.dispatch(leaveCaptureMode())
+    await leader.dispatch(openRig('Studio A'))
+    joinCodes.add(leader.getState().rig.joinCode)
   }
   expect(joinCodes.size).toBe(5)
 })
@@ -44,15 +42,15 @@ test('each rig has its own join code', async () => {
 test('a phone with the right code waits as long as the operator takes', async () => {
   await requestToJoin(world, leader, phone)
   await world.advanceTime(20000)
-  expect(getState(phone).rig.connection).toBe('waiting')
-  expect(getState(leader).rig.requests).toMatchObject([{ displayName: 'Left' }])
+  expect(phone.getState().rig.connection).toBe('waiting')
+  expect(leader.getState().rig.requests).toMatchObject([{ displayName: 'Left' }])
 })
 
 test('a wrong code is refused and never shown to the operator', async () => {
   await requestToJoin(world, leader, phone, getWrongCode())
   await world.advanceTime(500)
-  expect(getState(phone).rig).toMatchObject({ connection: 'idle', joinError: 'wrongCode' })
-  expect(getState(leader).rig.requests).toEqual([])
+  expect(phone.getState().rig).toMatchObject({ connection: 'idle', joinError: 'wrongCode' })
+  expect(leader.getState().rig.requests).toEqual([])
 })
 
 describe('after five wrong codes', () => {
@@ -62,26 +60,26 @@ describe('after five wrong codes', () => {
 
   test('even the right code is refused', async () => {
     await requestToJoin(world, leader, phone)
-    expect(getState(phone).rig.joinError).toBe('rateLimited')
+    expect(phone.getState().rig.joinError).toBe('rateLimited')
   })
 
   test('the phone can join a minute later', async () => {
     await world.advanceTime(60000)
     await requestToJoin(world, leader, phone)
-    expect(getState(phone).rig.connection).toBe('waiting')
+    expect(phone.getState().rig.connection).toBe('waiting')
   })
 
   test('another phone can join', async () => {
     const otherPhone = await world.addPhone()
     await requestToJoin(world, leader, otherPhone)
-    expect(getState(otherPhone).rig.connection).toBe('waiting')
+    expect(otherPhone.getState().rig.connection).toBe('waiting')
   })
 })
 
 test('the screen stays on while a phone waits, and not after it is declined', async () => {
   await requestToJoin(world, leader, phone)
   expect(phone.getConditions().isKeptAwake).toBe(true)
-  await runAction(world, leader, declineDevice(getDeviceId(phone)))
+  await leader.dispatch(declineDevice(getDeviceId(phone)))
   await world.advanceTime(500)
   expect(phone.getConditions().isKeptAwake).toBe(false)
 })
@@ -90,27 +88,27 @@ test('a declined phone is told so', async () => {
   await requestToJoin(world, leader, phone)
   leader.store.dispatch(declineDevice(getDeviceId(phone)))
   await world.advanceTime(500)
-  expect(getState(phone).rig.joinError).toBe('declined')
+  expect(phone.getState().rig.joinError).toBe('declined')
 })
 
 test('a withdrawn request leaves the list', async () => {
   await requestToJoin(world, leader, phone)
-  await runAction(world, phone, leaveCaptureMode())
+  await phone.dispatch(leaveCaptureMode())
   await world.advanceTime(500)
-  expect(getState(leader).rig.requests).toEqual([])
+  expect(leader.getState().rig.requests).toEqual([])
 })
 
 test('a waiting phone learns that the leader is gone', async () => {
   await requestToJoin(world, leader, phone)
   leader.setWifi(false)
   await world.advanceTime(4000)
-  expect(getState(phone).rig.joinError).toBe('unreachable')
+  expect(phone.getState().rig.joinError).toBe('unreachable')
 })
 
 test('a seventeenth phone is told that the rig is full', async () => {
   await admitPhones(15)
   await requestToJoin(world, leader, phone)
-  expect(getState(phone).rig.joinError).toBe('full')
+  expect(phone.getState().rig.joinError).toBe('full')
 })
 
 test('a phone that was waiting cannot be admitted once the rig is full', async () => {
@@ -118,17 +116,17 @@ test('a phone that was waiting cannot be admitted once the rig is full', async (
   await admitPhones(15)
   leader.store.dispatch(admitDevice(getDeviceId(phone)))
   await world.advanceTime(500)
-  expect(getState(leader).rig.members).toHaveLength(16)
+  expect(leader.getState().rig.members).toHaveLength(16)
 })
 
 test('a rig does not open without local-network access', async () => {
   phone.setPermission('localNetwork', 'denied')
-  expect(await runAction(world, phone, openRig('Studio B'))).toBe(false)
+  expect(await phone.dispatch(openRig('Studio B'))).toBe(false)
 })
 
 test('new phones of one model get different names', async () => {
   const newPhones = [await world.addPhone(), await world.addPhone()]
-  const [firstName, secondName] = newPhones.map((newPhone) => getState(newPhone).settings.displayName)
+  const [firstName, secondName] = newPhones.map((newPhone) => newPhone.getState().settings.displayName)
   expect(firstName).toMatch(/^iPhone 17 Pro [0-9A-F]{4}$/)
   expect(secondName).not.toBe(firstName)
 })

@@ -1,7 +1,6 @@
 import { PHONE_MODELS } from '#dev/simulator/phone-models.js'
 import {
-  createRig, createSoloPhone, findMember, findSyncEntry, getBannerMessages, getDeviceId, getState, pressRecord,
-  readLastPackage, readLastSession, recordTake, setControls, startRecording, stopRecording
+  createRig, createSoloPhone, findMember, findSyncEntry, getBannerMessages, getDeviceId, pressRecord, readLastPackage, readLastSession, recordTake, setControls, startRecording, stopRecording
 } from '#test/support/rig-helpers.js'
 import { createTestWorld } from '#test/support/test-world.js'
 
@@ -14,7 +13,7 @@ async function setSignal (phones, signal) {
 }
 
 const getMethods = (session, phone) => findSyncEntry(session, phone).syncMethods.map(({ method }) => method)
-const getFindingMessages = async (leader) => (await pressRecord(world, leader)).findings.map(({ message }) => message)
+const getFindingMessages = async (leader) => (await pressRecord(leader)).findings.map(({ message }) => message)
 
 describe('software alignment', () => {
   test('brings a follower onto the leader before a take', async () => {
@@ -56,7 +55,7 @@ describe('genlock', () => {
   test('locks in Solo when the accessory is attached', async () => {
     const phone = await createSoloPhone(world)
     await setSignal([phone], { fps: 30 })
-    expect(getState(phone).device.genlockStatus).toBe('locked')
+    expect(phone.getState().device.genlockStatus).toBe('locked')
   })
 
   test('takes precedence over software alignment', async () => {
@@ -95,7 +94,7 @@ describe('genlock', () => {
   test('on the leader alone asks nothing about a phone that can', async () => {
     const [leader] = await createRig(world, { followers: [{ model: PHONE_MODELS.iphone15 }] })
     await setSignal([leader], { fps: 30 })
-    expect(await pressRecord(world, leader)).toBeNull()
+    expect(await pressRecord(leader)).toBeNull()
   })
 
   test('on a follower alone gets a warning before the take', async () => {
@@ -108,7 +107,7 @@ describe('genlock', () => {
     const phone = await createSoloPhone(world)
     await startRecording(world, phone)
     await setSignal([phone], { fps: 30 })
-    expect(getState(phone).device.genlockStatus).toBe('ready')
+    expect(phone.getState().device.genlockStatus).toBe('ready')
   })
 
   test('is started after the take during which it was attached', async () => {
@@ -116,7 +115,7 @@ describe('genlock', () => {
     await startRecording(world, phone)
     await setSignal([phone], { fps: 30 })
     await stopRecording(world, phone)
-    expect(getState(phone).device.genlockStatus).toBe('locked')
+    expect(phone.getState().device.genlockStatus).toBe('locked')
   })
 
   test('with a signal of another rate gives a message and a working camera', async () => {
@@ -157,14 +156,14 @@ describe('genlock', () => {
     const phone = await createSoloPhone(world)
     await setSignal([phone], { fps: 24 })
     await setControls(world, phone, { fps: 24 })
-    expect(getState(phone).device.genlockStatus).toBe('locked')
+    expect(phone.getState().device.genlockStatus).toBe('locked')
   })
 
   test('shows a lost signal as lost', async () => {
     const phone = await createSoloPhone(world)
     await setSignal([phone], { fps: 30 })
     await setSignal([phone], { fps: null })
-    expect(getState(phone).device.genlockStatus).toBe('signalLost')
+    expect(phone.getState().device.genlockStatus).toBe('signalLost')
   })
 
   test('locks again when the signal returns', async () => {
@@ -172,7 +171,7 @@ describe('genlock', () => {
     await setSignal([phone], { fps: 30 })
     await setSignal([phone], { fps: null })
     await setSignal([phone], { fps: 30 })
-    expect(getState(phone).device.genlockStatus).toBe('locked')
+    expect(phone.getState().device.genlockStatus).toBe('locked')
   })
 
   describe.each([['removed', null], ['without its signal', { fps: null }]])('%s during a take', (description, signal) => {

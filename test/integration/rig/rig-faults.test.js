@@ -1,8 +1,7 @@
 import { leaveCaptureMode, stopTake } from '#core/capture/capture-actions.js'
 import { removeDevice } from '#core/rig/rig-actions.js'
 import {
-  admitPhone, createRig, findMember, getDeviceId, getState, readLastPackage, readLastSession, readPackages,
-  recordTake, runAction, setWifi, startRecording, stopRecording
+  admitPhone, createRig, findMember, getDeviceId, readLastPackage, readLastSession, readPackages, recordTake, setWifi, startRecording, stopRecording
 } from '#test/support/rig-helpers.js'
 import { createTestWorld } from '#test/support/test-world.js'
 
@@ -82,7 +81,7 @@ describe('a follower without Wi-Fi', () => {
   test('can stop locally, and reports that when it returns', async () => {
     await startRecording(world, leader)
     await setWifi(world, left, false)
-    await runAction(world, left, stopTake())
+    await left.dispatch(stopTake())
     await setWifi(world, left, true)
     await stopRecording(world, leader)
     expect(getStopReasons()).toEqual(['operator', 'localStop'])
@@ -92,14 +91,14 @@ describe('a follower without Wi-Fi', () => {
     await startRecording(world, leader)
     await setWifi(left, false)
     await stopRecording(world, left)
-    expect(getState(left).capture.warnings).toEqual([])
+    expect(left.getState().capture.warnings).toEqual([])
   })
 
   test('learns on its return that it was removed', async () => {
     await setWifi(world, left, false)
     leader.store.dispatch(removeDevice(getDeviceId(left)))
     await setWifi(world, left, true)
-    expect(getState(left).rig.connection).toBe('removed')
+    expect(left.getState().rig.connection).toBe('removed')
   })
 })
 
@@ -109,7 +108,7 @@ describe("a follower's footage is complete after", () => {
   test('a leader crash and a local stop', async () => {
     leader.forceQuit()
     await world.advanceTime(10000)
-    expect(getState(left)).toMatchObject({ rig: { connection: 'reconnecting' }, capture: { take: { status: 'recording' } } })
+    expect(left.getState()).toMatchObject({ rig: { connection: 'reconnecting' }, capture: { take: { status: 'recording' } } })
     await stopRecording(world, left)
     expect(readLastSession(world, left)).toMatchObject({ state: 'complete', stopReason: 'localStop' })
   })
@@ -121,14 +120,14 @@ describe("a follower's footage is complete after", () => {
   })
 
   test('the rig is closed', async () => {
-    await runAction(world, leader, leaveCaptureMode())
+    await leader.dispatch(leaveCaptureMode())
     await world.advanceTime(1000)
-    expect(getState(left).rig.connection).toBe('closed')
+    expect(left.getState().rig.connection).toBe('closed')
     expect(getFrameCount(left)).toBe(getFrameCount(leader))
   })
 
   test('it leaves the rig', async () => {
-    await runAction(world, left, leaveCaptureMode())
+    await left.dispatch(leaveCaptureMode())
     await world.advanceTime(1000)
     expect(readLastSession(world, left).state).toBe('complete')
     expect(findMember(leader, left)).toBeUndefined()
@@ -140,7 +139,7 @@ test('a follower that crashed joins again and replaces its own entry', async () 
   await world.advanceTime(4000)
   await admitPhone(world, leader, left)
   await world.advanceTime(1000)
-  expect(getState(leader).rig.members.map(({ status }) => status)).toEqual(['admitted', 'admitted'])
+  expect(leader.getState().rig.members.map(({ status }) => status)).toEqual(['admitted', 'admitted'])
 })
 
 test.each(['leader', 'follower'])('the clocks agree again after the %s has slept', async (role) => {

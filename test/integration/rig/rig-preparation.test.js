@@ -3,9 +3,7 @@
 import { updateControls } from '#core/camera/camera-actions.js'
 import { confirmTake, leaveCaptureMode, startTake, stopTake } from '#core/capture/capture-actions.js'
 import { delay } from '#core/common/waiting.js'
-import {
-  createRig, getState, pressRecord, readLastPackage, readPackages, recordTake, runAction, setControls, startRecording, stopRecording
-} from '#test/support/rig-helpers.js'
+import { createRig, pressRecord, readLastPackage, readPackages, recordTake, setControls, startRecording, stopRecording } from '#test/support/rig-helpers.js'
 import { createTestWorld } from '#test/support/test-world.js'
 
 let world
@@ -19,13 +17,13 @@ test('"Record anyway" does not ask again about a finding that went and returned'
     await world.advanceTime(2000)
   }
   await setHotPhone(left)
-  await pressRecord(world, leader)
+  await pressRecord(leader)
   await setHotPhone(right)
-  await runAction(world, leader, confirmTake())
-  expect(getState(leader).capture.preTakeCheck.findings).toMatchObject([{ message: 'Right is hot and may stop early.' }])
+  await leader.dispatch(confirmTake())
+  expect(leader.getState().capture.preTakeCheck.findings).toMatchObject([{ message: 'Right is hot and may stop early.' }])
   await setHotPhone(left)
-  await runAction(world, leader, confirmTake())
-  expect(getState(leader).capture).toMatchObject({ preTakeCheck: null, take: { status: 'starting' } })
+  await leader.dispatch(confirmTake())
+  expect(leader.getState().capture).toMatchObject({ preTakeCheck: null, take: { status: 'starting' } })
 })
 
 test('the pre-take check names a follower that is still saving the last take', async () => {
@@ -33,7 +31,7 @@ test('the pre-take check names a follower that is still saving the last take', a
     ({ fileSystem: { ...fileSystem, measureDirectory: (path) => delay(clock, 10000).then(() => fileSystem.measureDirectory(path)) } })
   const [leader] = await createRig(world, { followers: [{ platformOverrides: slowMeasurement }] })
   await recordTake(world, leader)
-  expect((await pressRecord(world, leader))?.findings).toMatchObject([{ message: 'Left is still saving the last take.' }])
+  expect((await pressRecord(leader))?.findings).toMatchObject([{ message: 'Left is still saving the last take.' }])
 })
 
 test("the frame grid follows a change of frame rate while the leader's camera is interrupted", async () => {
@@ -51,7 +49,7 @@ test('closing the rig while Record waits for the cameras starts no take', async 
   const [leader, left] = await createRig(world)
   leader.store.dispatch(updateControls({ fps: 24 }))
   leader.store.dispatch(startTake())
-  await runAction(world, leader, leaveCaptureMode())
+  await leader.dispatch(leaveCaptureMode())
   await world.advanceTime(5000)
   expect([leader, left].flatMap((phone) => readPackages(world, phone))).toEqual([])
 })
@@ -63,5 +61,5 @@ test('the format stays fixed until the stop frame on a leader whose own recordin
   await world.advanceTime(2000)
   leader.store.dispatch(stopTake())
   leader.store.dispatch(updateControls({ fps: 60 }))
-  expect(getState(leader)).toMatchObject({ camera: { controls: { fps: 30 } }, capture: { take: { status: 'stopping' } } })
+  expect(leader.getState()).toMatchObject({ camera: { controls: { fps: 30 } }, capture: { take: { status: 'stopping' } } })
 })

@@ -4,8 +4,7 @@ import { getMedian } from '#core/common/math.js'
 import { NS_PER_MS } from '#core/common/units.js'
 import { deleteSession, recoverSession, renameSession } from '#core/sessions/sessions-actions.js'
 import {
-  admitPhone, createRig, findDefects, findSyncEntry, getState, readLastPackage, readLastSession, readPackages, runAction,
-  setControls, setWifi, startRecording, stopRecording
+  admitPhone, createRig, findDefects, findSyncEntry, readLastPackage, readLastSession, readPackages, setControls, setWifi, startRecording, stopRecording
 } from '#test/support/rig-helpers.js'
 import { createTestWorld } from '#test/support/test-world.js'
 
@@ -87,10 +86,10 @@ test("a late report leaves the leader's recovered package consistent", async () 
   leader.failWritesFrom(1)
   await stopRecording(world, leader)
   leader.failWritesFrom(null)
-  await runAction(world, leader, recoverSession(readLastPackage(world, leader).directoryName))
+  await leader.dispatch(recoverSession(readLastPackage(world, leader).directoryName))
   const { tracks } = readLastSession(world, leader)
   await setWifi(world, left, true)
-  expect(getState(left).capture.take.status).toBe('idle')
+  expect(left.getState().capture.take.status).toBe('idle')
   expect(readLastSession(world, leader).tracks).toEqual(expect.arrayContaining(tracks))
   expect(await findDefects(leader, readLastPackage(world, leader))).toEqual([])
 })
@@ -106,13 +105,13 @@ describe("a report that arrives after the leader's package was", () => {
   })
 
   test('renamed keeps the new name', async () => {
-    await runAction(world, leader, renameSession(directoryName, 'Hero shot'))
+    await leader.dispatch(renameSession(directoryName, 'Hero shot'))
     await setWifi(world, left, true)
     expect(readLastSession(world, leader)).toMatchObject({ name: 'Hero shot', devices: [{}, { stopReason: 'operator' }] })
   })
 
   test('deleted does not create it again', async () => {
-    await runAction(world, leader, deleteSession(directoryName))
+    await leader.dispatch(deleteSession(directoryName))
     await setWifi(world, left, true)
     expect(world.fs.readdirSync(`${leader.documentsDirectory}/Sessions`)).toEqual([])
   })
@@ -133,5 +132,5 @@ test('a follower finds a leader whose address has changed', async () => {
   hasAddressChanged = true
   await setWifi(world, leader, false)
   await setWifi(world, leader, true)
-  expect(getState(right).rig.connection).toBe('connected')
+  expect(right.getState().rig.connection).toBe('connected')
 })

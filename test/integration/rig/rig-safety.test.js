@@ -3,7 +3,7 @@ import {
   RAW_DEVICE, admitRawFollower, connectToLeader, createJoinRequest, createRejoinRequest, createTestId, joinRawLeader, sendAndWait
 } from '#test/support/raw-rig.js'
 import {
-  createRig, findMember, getDeviceId, getState, readLastPackage, readLastSession, readPackages, requestToJoin, startRecording, stopRecording
+  createRig, findMember, getDeviceId, readLastPackage, readLastSession, readPackages, requestToJoin, startRecording, stopRecording
 } from '#test/support/rig-helpers.js'
 import { createTestWorld } from '#test/support/test-world.js'
 
@@ -69,7 +69,7 @@ describe('before admission', () => {
     const phone = await world.addPhone()
     await requestToJoin(world, leader, phone)
     expect(connections.filter(({ isClosed }) => !isClosed)).toHaveLength(16)
-    expect(getState(phone).rig.connection).toBe('waiting')
+    expect(phone.getState().rig.connection).toBe('waiting')
   })
 })
 

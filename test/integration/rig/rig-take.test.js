@@ -1,8 +1,7 @@
 import { startTake, stopTake } from '#core/capture/capture-actions.js'
 import { PHONE_MODELS } from '#dev/simulator/phone-models.js'
 import {
-  admitPhone, createRig, findDefects, findMember, findSyncEntry, getBannerMessages, getDeviceId, getState, pressRecord,
-  readLastPackage, readLastSession, readPackages, recordTake, runAction, startRecording, stopRecording
+  admitPhone, createRig, findDefects, findMember, findSyncEntry, getBannerMessages, getDeviceId, pressRecord, readLastPackage, readLastSession, readPackages, recordTake, startRecording, stopRecording
 } from '#test/support/rig-helpers.js'
 import { createTestWorld } from '#test/support/test-world.js'
 
@@ -22,7 +21,7 @@ const getFrameIndexes = (phone) => readLastPackage(world, phone).readFrames().ma
 
 describe('a rig take', () => {
   test('starts without a question when every phone is ready', async () => {
-    expect(await pressRecord(world, leader)).toBeNull()
+    expect(await pressRecord(leader)).toBeNull()
   })
 
   test('has one id, name and start time on every phone', async () => {
@@ -102,19 +101,19 @@ describe('the pre-take check names a follower that', () => {
   ])('%s', async (description, injectFault, isBlocked, text) => {
     injectFault()
     await world.advanceTime(4000)
-    expect(await pressRecord(world, leader)).toMatchObject({ isBlocked, findings: [{ deviceId: getDeviceId(left), message: expect.stringContaining(text) }] })
+    expect(await pressRecord(leader)).toMatchObject({ isBlocked, findings: [{ deviceId: getDeviceId(left), message: expect.stringContaining(text) }] })
   })
 
   test('is too far from the access point to start on time', async () => {
     left.setLatencyMs(400)
     await world.advanceTime(8000)
-    expect((await pressRecord(world, leader)).findings).toMatchObject([{ message: expect.stringContaining('Left has slow Wi-Fi') }])
+    expect((await pressRecord(leader)).findings).toMatchObject([{ message: expect.stringContaining('Left has slow Wi-Fi') }])
   })
 
   test('has no clock data', async () => {
     left.setWifi(false)
     await world.advanceTime(2000)
-    expect((await pressRecord(world, leader)).findings).toMatchObject([{ message: expect.stringContaining('Left has no clock data') }])
+    expect((await pressRecord(leader)).findings).toMatchObject([{ message: expect.stringContaining('Left has no clock data') }])
   })
 })
 
@@ -146,7 +145,7 @@ describe('an interruption', () => {
     await startRecording(world, leader)
     leader.interruptCamera('call')
     await world.advanceTime(1000)
-    expect(getState(leader).capture.take).toMatchObject({ status: 'recording', isLocalRecording: false })
+    expect(leader.getState().capture.take).toMatchObject({ status: 'recording', isLocalRecording: false })
     await stopRecording(world, leader)
     expect(readLastSession(world, leader).devices.map(({ stopReason }) => stopReason)).toEqual(['call', 'operator', 'operator'])
   })
@@ -155,7 +154,7 @@ describe('an interruption', () => {
     await startRecording(world, leader)
     for (const phone of phones) phone.interruptCamera('systemPressure')
     await world.advanceTime(2000)
-    expect(getState(leader).capture.take.status).toBe('idle')
+    expect(leader.getState().capture.take.status).toBe('idle')
   })
 })
 
@@ -164,7 +163,7 @@ test('the readout shows no data once a follower has been silent, not its last va
   await world.advanceTime(2000)
   const noData = { badge: 'noData', clockOffsetUs: null, jitterUs: null, phaseErrorUs: null }
   expect(findMember(leader, left).sync).toMatchObject(noData)
-  expect(getState(left).rig.sync).toMatchObject(noData)
+  expect(left.getState().rig.sync).toMatchObject(noData)
 })
 
 test('the store changes at most four times a second during a take', async () => {
@@ -178,8 +177,8 @@ test('the store changes at most four times a second during a take', async () => 
 test('a take right after another starts on time on every phone', async () => {
   await startRecording(world, leader)
   leader.store.dispatch(stopTake())
-  await world.waitUntil(() => getState(leader).capture.take.status === 'idle')
-  await runAction(world, leader, startTake())
+  await world.waitUntil(() => leader.getState().capture.take.status === 'idle')
+  await leader.dispatch(startTake())
   await world.advanceTime(1000)
   await stopRecording(world, leader)
   expect(phones.map((phone) => getFrameIndexes(phone)[0])).toEqual([0, 0, 0])

@@ -89,7 +89,7 @@ describe('a follower without Wi-Fi', () => {
 
   test('shows no warning about its own local stop', async () => {
     await startRecording(world, leader)
-    await setWifi(left, false)
+    await setWifi(world, left, false)
     await stopRecording(world, left)
     expect(left.getState().capture.warnings).toEqual([])
   })
